@@ -1,0 +1,16 @@
+// Jest runs what needs the React Native renderer; Vitest runs what needs Node.
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/test/acceptance'],
+  testMatch: ['<rootDir>/src/**/*.test.ts?(x)', '<rootDir>/test/**/*.test.tsx'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/jestSetup.ts'],
+  moduleNameMapper: {
+    '^convert$': '<rootDir>/node_modules/convert/dist/index.cjs',
+  },
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@notifee|gifted-charts-core|standard-navigation|uuid))',
+  ],
+  testTimeout: 60_000,
+};
