@@ -1,0 +1,9 @@
+import { z } from 'zod';
+
+/** The body of every error response. The app translates `code`; `message` is for developers. */
+export const errorResponseSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+});
+
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;

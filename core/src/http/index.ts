@@ -1,0 +1,6 @@
+export * from './account';
+export * from './assistant';
+export * from './connections';
+export * from './errors';
+export * from './subscription';
+export * from './sync';

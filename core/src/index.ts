@@ -1,0 +1,3 @@
+export * from './http';
+export * from './rules';
+export * from './schemas';

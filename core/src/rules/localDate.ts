@@ -1,0 +1,20 @@
+import type { LocalDate } from '../schemas/fields';
+
+// Calendar arithmetic runs in UTC, where every day has 24 hours.
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
+export function formatUtcDate(epochMs: number): LocalDate {
+  return new Date(epochMs).toISOString().slice(0, 10);
+}
+
+export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
+  return formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
+}
+
+/** Negative when `endDate` is before `startDate`. */
+export function countDaysBetween(
+  startDate: LocalDate,
+  endDate: LocalDate,
+): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
