@@ -1,0 +1,2 @@
+/** Removes the listener, or stops the activity, that returned it. */
+export type Unsubscribe = () => void;

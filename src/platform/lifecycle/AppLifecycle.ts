@@ -1,0 +1,7 @@
+import type { Unsubscribe } from '../Unsubscribe';
+
+export interface AppLifecycle {
+  isForeground(): boolean;
+  onForeground(listener: () => void): Unsubscribe;
+  onBackground(listener: () => void): Unsubscribe;
+}
