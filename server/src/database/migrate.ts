@@ -1,0 +1,20 @@
+import { Migrator } from 'kysely';
+import type { Database } from './database';
+import * as accountsAndSync from './migrations/001-accounts-and-sync';
+
+// Imported rather than read from a directory, so that the bundle contains them.
+const MIGRATIONS = {
+  '001-accounts-and-sync': accountsAndSync,
+};
+
+/** Kysely holds an advisory lock, so processes that start together take turns. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrator = new Migrator({
+    db: database,
+    provider: { getMigrations: async () => MIGRATIONS },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}

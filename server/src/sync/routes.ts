@@ -1,0 +1,49 @@
+import {
+  pullQuerySchema,
+  pullResponseSchema,
+  pushRequestSchema,
+  pushResponseSchema,
+} from '@rangeline/core';
+import { requireSubscriber } from '../auth/guards';
+import type { ServerDependencies } from '../dependencies';
+import type { App } from '../http/App';
+import { pullRows } from './pullRows';
+import { pushRows } from './pushRows';
+
+const tags = ['Sync'];
+
+export function registerSyncRoutes(
+  app: App,
+  dependencies: ServerDependencies,
+): void {
+  const onRequest = requireSubscriber(dependencies);
+
+  app.post(
+    '/sync/push',
+    {
+      onRequest,
+      schema: {
+        summary: 'Store changed rows; the last write wins',
+        tags,
+        body: pushRequestSchema,
+        response: { 200: pushResponseSchema },
+      },
+    },
+    ({ session, body }) => pushRows(dependencies, session, body),
+  );
+
+  app.get(
+    '/sync/pull',
+    {
+      onRequest,
+      schema: {
+        summary: 'Read one page of the rows that changed after a cursor',
+        tags,
+        querystring: pullQuerySchema,
+        response: { 200: pullResponseSchema },
+      },
+    },
+    ({ session, query }) =>
+      pullRows(dependencies.database, session.accountId, query.since),
+  );
+}

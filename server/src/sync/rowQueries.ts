@@ -1,0 +1,68 @@
+import type { TableName, TableRow } from '@rangeline/core';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database, DatabaseTransaction } from '../database/database';
+import { COLUMN_TYPES, getRowFields } from './rowColumns';
+
+// Raw SQL, because Kysely's builder cannot type a query whose table is a type parameter.
+
+function listColumns(table: TableName): RawBuilder<unknown> {
+  return sql.join(getRowFields(table).map(field => sql.ref(field)));
+}
+
+/** Includes tombstones. */
+export async function findRowsByIds<Table extends TableName>(
+  database: Database,
+  table: Table,
+  accountId: string,
+  ids: string[],
+): Promise<TableRow<Table>[]> {
+  const { rows } = await sql<TableRow<Table>>`
+    select ${listColumns(table)} from ${sql.table(table)}
+    where account_id = ${accountId} and id = any(${ids}::uuid[])
+  `.execute(database);
+  return rows;
+}
+
+/** Returns the rows written after `sinceVersion`, up to and including `endVersion`. */
+export async function findRowsByVersion<Table extends TableName>(
+  database: Database,
+  table: Table,
+  accountId: string,
+  { sinceVersion, endVersion }: { sinceVersion: number; endVersion: number },
+): Promise<TableRow<Table>[]> {
+  const { rows } = await sql<TableRow<Table>>`
+    select ${listColumns(table)} from ${sql.table(table)}
+    where account_id = ${accountId}
+      and sync_version > ${sinceVersion} and sync_version <= ${endVersion}
+    order by sync_version
+  `.execute(database);
+  return rows;
+}
+
+/**
+ * Stores `rows` with the sync versions that follow `previousVersion`. Each column
+ * is one array parameter, so the statement's size does not depend on the row count.
+ */
+export async function upsertRows<Table extends TableName>(
+  transaction: DatabaseTransaction,
+  table: Table,
+  accountId: string,
+  rows: TableRow<Table>[],
+  previousVersion: number,
+): Promise<void> {
+  const fields = getRowFields(table);
+  const columns = listColumns(table);
+  const columnArrays = fields.map(field => {
+    const values = rows.map(row => row[field]);
+    return sql`${values}::${sql.raw(COLUMN_TYPES[table][field])}[]`;
+  });
+  const assignments = ['syncVersion', ...fields].map(
+    field => sql`${sql.ref(field)} = excluded.${sql.ref(field)}`,
+  );
+  await sql`
+    insert into ${sql.table(table)} (account_id, sync_version, ${columns})
+    select ${accountId}::uuid, ${previousVersion}::bigint + row_number, ${columns}
+    from unnest(${sql.join(columnArrays)}) with ordinality as batch (${columns}, row_number)
+    on conflict (account_id, id) do update set ${sql.join(assignments)}
+  `.execute(transaction);
+}
