@@ -28,6 +28,7 @@ export const connectionErrorCodeSchema = z.enum([
   'access_refused',
   'access_revoked',
   'client_rejected',
+  'incompatible_unit',
   'internal_error',
   'invalid_response',
   'provider_timeout',

@@ -1,0 +1,35 @@
+import type { Database } from '../database/database';
+import { HttpError } from '../http/HttpError';
+import type { ConnectionRow } from './tables';
+
+export function createNotFoundError(connectionId: string): HttpError {
+  return new HttpError(
+    404,
+    'connection_not_found',
+    `The account has no connection with id ${connectionId}`,
+  );
+}
+
+export function listConnections(
+  database: Database,
+  accountId: string,
+): Promise<ConnectionRow[]> {
+  return database
+    .selectFrom('connections')
+    .selectAll()
+    .where('accountId', '=', accountId)
+    .execute();
+}
+
+export function getConnection(
+  database: Database,
+  accountId: string,
+  connectionId: string,
+): Promise<ConnectionRow> {
+  return database
+    .selectFrom('connections')
+    .selectAll()
+    .where('accountId', '=', accountId)
+    .where('id', '=', connectionId)
+    .executeTakeFirstOrThrow(() => createNotFoundError(connectionId));
+}

@@ -1,0 +1,64 @@
+import { randomBytes } from 'node:crypto';
+import { formatValidationError } from '@rangeline/core';
+import { z } from 'zod';
+import { createHttpAdapter } from './providers/httpAdapter';
+import {
+  secureUrlSchema,
+  type ProviderAdapter,
+} from './providers/ProviderAdapter';
+import { readProviderFile, type Environment } from './providers/providerFile';
+import { REQUEST_TIMEOUT_MS } from './providers/providerRequest';
+import { ENCRYPTION_KEY_BYTES } from './tokens/tokenEncryption';
+
+export interface ConnectionSettings {
+  providers: ProviderAdapter[];
+  /** The backend's address as phones reach it, and the base of the redirect URI. */
+  publicUrl: string;
+  encryptionKey: Buffer;
+  /** The timeout of requests to token and revocation endpoints. */
+  oauthTimeoutMs: number;
+}
+
+const variableSchema = z.string('Required when PROVIDERS_CONFIG_PATH is set');
+
+const environmentSchema = z.object({
+  PUBLIC_URL: variableSchema.pipe(secureUrlSchema),
+  TOKEN_ENCRYPTION_KEY: variableSchema
+    .transform(text => Buffer.from(text, 'base64'))
+    .refine(
+      key => key.length === ENCRYPTION_KEY_BYTES,
+      `Must be ${ENCRYPTION_KEY_BYTES} bytes in base64`,
+    ),
+});
+
+/** Without providers nothing is authorized or encrypted, so no variable is required. */
+function createEmptySettings(): ConnectionSettings {
+  return {
+    providers: [],
+    publicUrl: '',
+    encryptionKey: randomBytes(ENCRYPTION_KEY_BYTES),
+    oauthTimeoutMs: REQUEST_TIMEOUT_MS,
+  };
+}
+
+export async function loadConnectionSettings(
+  environment: Environment,
+): Promise<ConnectionSettings> {
+  const path = environment.PROVIDERS_CONFIG_PATH;
+  if (!path) {
+    return createEmptySettings();
+  }
+  const { data: variables, error } = environmentSchema.safeParse(environment);
+  if (error) {
+    throw new Error(formatValidationError(error));
+  }
+  const definitions = await readProviderFile(path, environment);
+  return {
+    providers: definitions.map(definition =>
+      createHttpAdapter(definition, REQUEST_TIMEOUT_MS),
+    ),
+    publicUrl: new URL(variables.PUBLIC_URL).href.replace(/\/+$/, ''),
+    encryptionKey: variables.TOKEN_ENCRYPTION_KEY,
+    oauthTimeoutMs: REQUEST_TIMEOUT_MS,
+  };
+}
