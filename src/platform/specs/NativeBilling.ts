@@ -4,7 +4,7 @@ import { TurboModuleRegistry } from 'react-native';
 /** A subscription that the store currently honors, a billing grace period included. */
 export type Entitlement = {
   receipt: string;
-  /** Absent on Android. */
+  /** Absent on Android, and during a grace period on iOS. */
   expiresAtMs?: number;
 };
 
