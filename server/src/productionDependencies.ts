@@ -1,0 +1,23 @@
+import { systemClock } from './clock';
+import { loadConfig, type Environment } from './config';
+import type { ServerDependencies } from './dependencies';
+import { createLogger } from './logger';
+import { openDependencies } from './openDependencies';
+import { loadReceiptVerifiers } from './subscription/loadReceiptVerifiers';
+
+export async function openProductionDependencies(
+  env: Environment,
+): Promise<ServerDependencies> {
+  const config = loadConfig(env);
+  const logger = createLogger(config.LOG_LEVEL);
+  const receiptVerifiers = loadReceiptVerifiers(env, systemClock);
+  if (Object.keys(receiptVerifiers).length === 0) {
+    logger.warn('No store is configured, so no receipt can be verified');
+  }
+  return openDependencies({
+    config,
+    clock: systemClock,
+    logger,
+    receiptVerifiers,
+  });
+}

@@ -1,0 +1,105 @@
+import { buildDashboard, buildEntry } from '../../../../test/builders';
+import {
+  startTestServer,
+  type TestServer,
+  type TestUser,
+} from '../../../../test/server/testServer';
+
+let user: TestUser;
+let server: TestServer;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  return server.stop;
+});
+
+beforeEach(async () => {
+  user = await server.createSubscriber();
+});
+
+function pushEntries(entryCount: number) {
+  const entries = Array.from({ length: entryCount }, () => buildEntry());
+  return user.post('/sync/push', { entries });
+}
+
+async function pullPage(cursor = '') {
+  return (await user.get(`/sync/pull?since=${cursor}`)).body;
+}
+
+it('returns an empty last page to a new account', async () => {
+  expect(await pullPage()).toEqual({
+    dashboards: [],
+    metrics: [],
+    milestones: [],
+    entries: [],
+    cursor: '0',
+    hasMore: false,
+    remainingCount: 0,
+  });
+});
+
+it('returns only the rows written after the cursor', async () => {
+  await pushEntries(3);
+  const { cursor } = await pullPage();
+  const entry = buildEntry({ updatedAt: '2001-01-01T00:00:00.000Z' });
+
+  await user.post('/sync/push', { entries: [entry] });
+
+  expect((await pullPage(cursor)).entries).toEqual([entry]);
+});
+
+it('has no further page after exactly 1,000 rows', async () => {
+  await pushEntries(1000);
+
+  expect((await pullPage()).hasMore).toBe(false);
+});
+
+describe('with 600 entries, a dashboard and 600 more entries', () => {
+  beforeEach(async () => {
+    await pushEntries(600);
+    await user.post('/sync/push', { dashboards: [buildDashboard()] });
+    await pushEntries(600);
+  });
+
+  it('limits a page to 1,000 rows of all tables together', async () => {
+    const { dashboards, entries } = await pullPage();
+
+    expect([dashboards.length, entries.length]).toEqual([1, 999]);
+  });
+
+  it('reports the rows that remain', async () => {
+    expect(await pullPage()).toMatchObject({
+      hasMore: true,
+      remainingCount: 201,
+    });
+  });
+
+  it('continues at the cursor', async () => {
+    const { cursor } = await pullPage();
+
+    expect((await pullPage(cursor)).entries).toHaveLength(201);
+  });
+
+  it('compresses the page', async () => {
+    const { headers } = await user.get('/sync/pull');
+
+    expect(headers.get('content-encoding')).toBe('gzip');
+  });
+});
+
+it.each([
+  'abc',
+  '-1',
+  '0.5',
+  '%00',
+  '2026-06-01T00:00:00Z',
+  '2',
+  '99999999999999999999999',
+])('rejects the cursor %s of an account with one row', async cursor => {
+  await pushEntries(1);
+
+  expect(await user.get(`/sync/pull?since=${cursor}`)).toMatchObject({
+    status: 400,
+    body: { code: 'invalid_cursor' },
+  });
+});
