@@ -1,4 +1,5 @@
 import type { ServerDependencies } from '../../server/src/dependencies';
+import type { FakeProviders } from '../providers/startFakeProviders';
 import type { FakeMailServer } from './fakeMailServer';
 import type { FakeStore } from './fakeStore';
 
@@ -7,4 +8,5 @@ export interface DevServices {
   dependencies: ServerDependencies;
   mailServer: FakeMailServer;
   fakeStore: FakeStore;
+  fakeProviders: FakeProviders;
 }

@@ -1,10 +1,13 @@
 import { emailSchema } from '@rangeline/core';
 import { z } from 'zod';
 import type { App } from '../../server/src/http/App';
+import { registerProviderControls } from '../providers/controlRoutes';
 import type { DevServices } from './DevServices';
 import { setSubscriptionActive } from './testLogins';
 
 export function registerDevRoutes(app: App, services: DevServices): void {
+  registerProviderControls(app, services.fakeProviders);
+
   app.get(
     '/dev/mail',
     {

@@ -8,6 +8,10 @@ import {
   closeDependencies,
   openDependencies,
 } from '../../server/src/openDependencies';
+import {
+  startFakeProviders,
+  type FakeProviderOptions,
+} from '../providers/startFakeProviders';
 import { createDatabaseIfMissing } from './databases';
 import { registerDevRoutes } from './devRoutes';
 import type { DevServices } from './DevServices';
@@ -34,6 +38,7 @@ export interface DevBackendOptions {
   /** Overrides configuration variables. */
   env?: Environment;
   logStream?: DestinationStream;
+  fakeProviders?: FakeProviderOptions;
 }
 
 export interface DevBackend extends DevServices {
@@ -50,6 +55,7 @@ export async function startDevBackend({
   runsWorkers = true,
   env,
   logStream,
+  fakeProviders: fakeProviderOptions,
 }: DevBackendOptions): Promise<DevBackend> {
   await createDatabaseIfMissing(databaseUrl);
   const listener = await startHttpListener(host, port);
@@ -62,13 +68,22 @@ export async function startDevBackend({
     SMTP_URL: mailServer.url,
     ...env,
   });
+  const fakeProviders = await startFakeProviders({
+    host,
+    // Predictable, so that `adb reverse` can reach the consent page.
+    port: port === 0 ? 0 : port + 2,
+    publicUrl: config.PUBLIC_URL,
+    clock,
+    ...fakeProviderOptions,
+  });
   const dependencies = await openDependencies({
     config,
     clock,
     logger: createLogger(config.LOG_LEVEL, logStream),
     receiptVerifiers: { apple: fakeStore, google: fakeStore },
+    connectionSettings: fakeProviders.connectionSettings,
   });
-  const services = { dependencies, mailServer, fakeStore };
+  const services = { dependencies, mailServer, fakeStore, fakeProviders };
 
   const app = await buildServer(dependencies);
   registerDevRoutes(app, services);
@@ -84,6 +99,7 @@ export async function startDevBackend({
       await app.close();
       await stopWorkers?.();
       await closeDependencies(dependencies);
+      await fakeProviders.close();
       await mailServer.stop();
     },
   };

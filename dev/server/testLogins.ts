@@ -57,7 +57,7 @@ export async function setSubscriptionActive(
   const purchases = await dependencies.database
     .selectFrom('purchases')
     .innerJoin('accounts', 'accounts.id', 'purchases.accountId')
-    .select(['store', 'purchaseId'])
+    .select(['store', 'purchaseId', 'accountId'])
     .where('email', '=', email)
     .execute();
   for (const purchase of purchases) {

@@ -9,6 +9,7 @@ import {
 } from 'fastify-type-provider-zod';
 import { registerAccountRoutes } from './account/routes';
 import { registerAuthRoutes } from './auth/routes';
+import { registerConnectionRoutes } from './connections';
 import type { ServerDependencies } from './dependencies';
 import type { App } from './http/App';
 import { BODY_LIMIT_BYTES, registerErrorHandling } from './http/errorHandling';
@@ -51,5 +52,6 @@ export async function buildServer(
   registerAccountRoutes(app, dependencies);
   registerSubscriptionRoutes(app, dependencies);
   registerSyncRoutes(app, dependencies);
+  registerConnectionRoutes(app, dependencies);
   return app;
 }

@@ -2,6 +2,7 @@ import type PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Config } from './config';
+import type { ConnectionSettings } from './connections';
 import type { Database } from './database/database';
 import type { Mailer } from './mail/mailer';
 import type { ReceiptVerifiers } from './subscription/ReceiptVerifier';
@@ -17,4 +18,5 @@ export interface ServerDependencies {
   jobQueue: PgBoss;
   mailer: Mailer;
   receiptVerifiers: ReceiptVerifiers;
+  connectionSettings: ConnectionSettings;
 }

@@ -1,3 +1,4 @@
+import { createImportQueues } from './connections';
 import { createDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate';
 import type { ServerDependencies } from './dependencies';
@@ -11,12 +12,14 @@ export async function openDependencies(
   const { config, logger } = provided;
   const database = createDatabase(config.DATABASE_URL, logger);
   await migrateDatabase(database);
-  return {
+  const dependencies = {
     ...provided,
     database,
     jobQueue: await startJobQueue(config.DATABASE_URL, logger),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
   };
+  await createImportQueues(dependencies);
+  return dependencies;
 }
 
 /** Waits for running jobs, which still need the database. */

@@ -1,5 +1,6 @@
 import { systemClock } from './clock';
 import { loadConfig, type Environment } from './config';
+import { loadConnectionSettings } from './connections';
 import type { ServerDependencies } from './dependencies';
 import { createLogger } from './logger';
 import { openDependencies } from './openDependencies';
@@ -19,5 +20,6 @@ export async function openProductionDependencies(
     clock: systemClock,
     logger,
     receiptVerifiers,
+    connectionSettings: await loadConnectionSettings(env),
   });
 }

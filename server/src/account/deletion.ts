@@ -1,15 +1,40 @@
 import { TABLE_NAMES } from '@rangeline/core';
+import { deleteConnections, revokeTokens } from '../connections';
+import type { DatabaseTransaction } from '../database/database';
 import type { ServerDependencies } from '../dependencies';
 import { withAccountLock } from './accountLock';
 
 const DATA_TABLES = [...TABLE_NAMES, 'sessions'] as const;
 
+/** Revokes at the providers after the commit, so that the lock spans no HTTP call. */
+async function deleteWithConnections(
+  dependencies: ServerDependencies,
+  accountId: string,
+  deleteRows: (transaction: DatabaseTransaction) => Promise<unknown>,
+): Promise<void> {
+  const connections = await withAccountLock(
+    dependencies.database,
+    accountId,
+    async transaction => {
+      const deletedConnections = await deleteConnections(
+        transaction,
+        accountId,
+      );
+      await deleteRows(transaction);
+      return deletedConnections;
+    },
+  );
+  await Promise.all(
+    connections.map(connection => revokeTokens(dependencies, connection)),
+  );
+}
+
 /** Keeps only the account and its purchases, and signs every device out. */
-export async function deleteAccountData(
+export function deleteAccountData(
   dependencies: ServerDependencies,
   accountId: string,
 ): Promise<void> {
-  await withAccountLock(dependencies.database, accountId, async transaction => {
+  return deleteWithConnections(dependencies, accountId, async transaction => {
     for (const table of DATA_TABLES) {
       await transaction
         .deleteFrom(table)
@@ -20,12 +45,11 @@ export async function deleteAccountData(
 }
 
 /** Foreign keys cascade the deletion to everything that the account owns. */
-export async function deleteAccount(
+export function deleteAccount(
   dependencies: ServerDependencies,
   accountId: string,
 ): Promise<void> {
-  await dependencies.database
-    .deleteFrom('accounts')
-    .where('id', '=', accountId)
-    .execute();
+  return deleteWithConnections(dependencies, accountId, transaction =>
+    transaction.deleteFrom('accounts').where('id', '=', accountId).execute(),
+  );
 }

@@ -7,6 +7,7 @@ import type {
   Timestamp,
 } from '@rangeline/core';
 import type { Generated } from 'kysely';
+import type { ConnectionTables } from '../connections';
 
 export type TimestampColumn = Timestamp;
 
@@ -53,7 +54,7 @@ interface SyncColumns {
   syncVersion: number;
 }
 
-export interface Tables {
+export interface Tables extends ConnectionTables {
   accounts: AccountsTable;
   signInCodes: SignInCodesTable;
   sessions: SessionsTable;

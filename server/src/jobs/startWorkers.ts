@@ -1,5 +1,6 @@
 import { deleteExpiredSessions } from '../auth/sessions';
 import { deleteExpiredSignInCodes } from '../auth/signInCodes';
+import { startImportWorkers } from '../connections';
 import type { ServerDependencies } from '../dependencies';
 import { refreshDuePurchases } from '../subscription/refreshPurchases';
 
@@ -35,5 +36,5 @@ export async function startWorkers(
       ),
     );
   }
-  return async () => {};
+  return startImportWorkers(dependencies);
 }

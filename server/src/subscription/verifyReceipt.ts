@@ -1,6 +1,9 @@
 import type { ReceiptRequest } from '@rangeline/core';
+import type { Database } from '../database/database';
+import type { Tables } from '../database/tables';
 import type { ServerDependencies } from '../dependencies';
 import { createHttpError } from '../http/HttpError';
+import { applyPurchaseChange } from './purchaseChange';
 import { getPurchaseState } from './purchaseState';
 import type { StorePurchase } from './ReceiptVerifier';
 
@@ -39,7 +42,31 @@ async function fetchReceiptPurchase(
   return { purchaseId, purchase };
 }
 
-/** Assigns the receipt's purchase to the account. Only a Restore takes it from another. */
+/** Only a Restore takes the purchase from another account. */
+async function upsertPurchase(
+  database: Database,
+  row: Tables['purchases'],
+  isRestore: boolean,
+): Promise<void> {
+  await database
+    .insertInto('purchases')
+    .values(row)
+    .onConflict(conflict => {
+      const update = conflict.columns(['store', 'purchaseId']).doUpdateSet(row);
+      return isRestore
+        ? update
+        : update.where('purchases.accountId', '=', row.accountId);
+    })
+    .returning('accountId')
+    .executeTakeFirstOrThrow(() =>
+      createHttpError(
+        'purchase_in_use',
+        'The purchase serves another account; set isRestore to move it',
+      ),
+    );
+}
+
+/** Assigns the receipt's purchase to the account, in the state that the store reports. */
 export async function verifyReceipt(
   dependencies: ServerDependencies,
   accountId: string,
@@ -51,28 +78,11 @@ export async function verifyReceipt(
     dependencies,
     request,
   );
-  const columns = {
-    accountId,
-    ...getPurchaseState(purchase, clock.getCurrentTime()),
-  };
-  await database
-    .insertInto('purchases')
-    .values({ store, purchaseId, ...columns })
-    .onConflict(conflict => {
-      const update = conflict
-        .columns(['store', 'purchaseId'])
-        .doUpdateSet(columns);
-      return isRestore
-        ? update
-        : update.where('purchases.accountId', '=', accountId);
-    })
-    .returning('accountId')
-    .executeTakeFirstOrThrow(() =>
-      createHttpError(
-        'purchase_in_use',
-        'The purchase serves another account; set isRestore to move it',
-      ),
-    );
+  const state = getPurchaseState(purchase, clock.getCurrentTime());
+  const row = { store, purchaseId, accountId, ...state };
+  await applyPurchaseChange(dependencies, accountId, () =>
+    upsertPurchase(database, row, isRestore ?? false),
+  );
   if (purchase.isActive && purchase.replacedPurchaseId) {
     await database
       .deleteFrom('purchases')

@@ -5,6 +5,7 @@ import {
 } from '@rangeline/core';
 import { withAccountLock } from '../account/accountLock';
 import { assertSessionExists, type Session } from '../auth/sessions';
+import { requestLinkImports } from '../connections';
 import type { ServerDependencies } from '../dependencies';
 import { writeRows } from './writeRows';
 
@@ -23,5 +24,9 @@ export async function pushRows(
       return writeRows(transaction, accountId, validRows);
     },
   );
+  // Superseded metrics count too: the first attempt of a push can fail after its commit.
+  if (validRows.metrics.some(metric => metric.source === 'external')) {
+    await requestLinkImports(dependencies, accountId);
+  }
   return { rejectedRows, supersededRows };
 }

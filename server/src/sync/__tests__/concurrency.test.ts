@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { buildEntry, buildMetric } from '../../../../test/builders';
 import {
   startTestServer,
@@ -20,7 +21,7 @@ beforeEach(async () => {
 async function pushOneByOne(pushCount: number) {
   for (let index = 0; index < pushCount; index += 1) {
     await user.post('/sync/push', {
-      metrics: [buildMetric()],
+      metrics: [buildMetric({ id: randomUUID() })],
       entries: [buildEntry()],
     });
   }
