@@ -5,9 +5,8 @@ export interface LocaleSettings {
   languageTag: string;
   /** The user's languages as ISO 639 codes, the preferred one first. */
   languageCodes: string[];
-  /** From the device, since the user can choose separators apart from the region. */
+  /** The separator on the number keypad. */
   decimalSeparator: DecimalSeparator;
-  groupingSeparator: string;
   uses24HourClock: boolean;
   /** An IANA name, such as `Europe/Berlin`. */
   timeZone: string;
