@@ -1,0 +1,47 @@
+import { account } from './account';
+import { assistant } from './assistant';
+import { backup } from './backup';
+import { common } from './common';
+import { connections } from './connections';
+import { dashboards } from './dashboards';
+import { entry } from './entry';
+import { health } from './health';
+import { insights } from './insights';
+import { legal } from './legal';
+import { metricDetail } from './metricDetail';
+import { metricEditor } from './metricEditor';
+import { milestone } from './milestone';
+import { paywall } from './paywall';
+import { reading } from './reading';
+import { reminders } from './reminders';
+import { search } from './search';
+import { settings } from './settings';
+import { sync } from './sync';
+import { validation } from './validation';
+import { widgets } from './widgets';
+
+export const en = {
+  account,
+  assistant,
+  backup,
+  common,
+  connections,
+  dashboards,
+  entry,
+  health,
+  insights,
+  legal,
+  metricDetail,
+  metricEditor,
+  milestone,
+  paywall,
+  reading,
+  reminders,
+  search,
+  settings,
+  sync,
+  validation,
+  widgets,
+};
+
+export type Translations = typeof en;

@@ -1,0 +1,34 @@
+// Weights are selected by family name: Android ignores a custom font that has a `fontWeight`.
+export const fonts = {
+  regular: 'Poppins-Regular',
+  medium: 'Poppins-Medium',
+  semiBold: 'Poppins-SemiBold',
+};
+
+export const typography = {
+  display: {
+    fontFamily: fonts.semiBold,
+    fontSize: 44,
+    lineHeight: 54,
+    letterSpacing: -1,
+  },
+  title: {
+    fontFamily: fonts.semiBold,
+    fontSize: 28,
+    lineHeight: 36,
+    letterSpacing: -0.6,
+  },
+  tileValue: {
+    fontFamily: fonts.semiBold,
+    fontSize: 26,
+    lineHeight: 32,
+    letterSpacing: -0.5,
+  },
+  heading: { fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 24 },
+  body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
+  label: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+};
+
+export type FontWeight = keyof typeof fonts;
+export type TextVariant = keyof typeof typography;
