@@ -1,0 +1,25 @@
+import type { Platform } from '../platform/Platform';
+import type { Unsubscribe } from '../platform/Unsubscribe';
+import {
+  createDeviceServices,
+  type DeviceServices,
+} from './createDeviceServices';
+
+/** One app instance's state and logic, without its UI. */
+export interface Services extends DeviceServices {}
+
+/** Reads storage and starts nothing, so it is safe to call during rendering. */
+export function createServices(platform: Platform): Services {
+  const device = createDeviceServices(platform);
+  return { ...device };
+}
+
+/** Starts every timer and listener, and returns the function that stops them. */
+export function startServices(services: Services): Unsubscribe {
+  const { platform, repositories } = services;
+  const stopFunctions = [
+    platform.lifecycle.onBackground(repositories.entries.clearCache),
+    services.calendar.start(),
+  ];
+  return () => stopFunctions.forEach(stopService => stopService());
+}

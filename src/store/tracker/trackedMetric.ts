@@ -1,0 +1,84 @@
+import {
+  aggregateByDay,
+  compareNewestFirst,
+  getEntryDate,
+  groupByKey,
+  isLive,
+  type DailyHistory,
+  type DailyValue,
+  type Dashboard,
+  type Entry,
+  type Metric,
+  type Milestone,
+} from '@rangeline/core';
+import type { Repositories } from '../../storage/repositories';
+import type { Month } from '../../storage/shardStorage';
+
+export interface RecordedDay extends DailyValue {
+  /** The day's live entries, newest first. */
+  entries: Entry[];
+}
+
+/** A visible metric with its data. It is replaced whenever any of that changes. */
+export interface TrackedMetric {
+  metric: Metric;
+  dashboard: Dashboard;
+  /** Live milestones, the earliest target date first. */
+  milestones: Milestone[];
+  /** Lazy: iteration loads one month at a time, so stop as early as possible. */
+  dailyValues: DailyHistory;
+  /** `dailyValues` with each day's entries. */
+  recordedDays: Iterable<RecordedDay>;
+}
+
+export function createTrackedMetric(
+  metric: Metric,
+  dashboard: Dashboard,
+  { entries, milestones }: Repositories,
+): TrackedMetric {
+  const dailyValuesByMonth = new Map<Month, DailyValue[]>();
+
+  function readLiveEntries(month: Month): Entry[] {
+    return entries.readMonth(metric.id, month).filter(isLive);
+  }
+
+  function readDailyValues(month: Month): DailyValue[] {
+    const dailyValues =
+      dailyValuesByMonth.get(month) ??
+      aggregateByDay(readLiveEntries(month), metric.aggregation);
+    dailyValuesByMonth.set(month, dailyValues);
+    return dailyValues;
+  }
+
+  function* iterateDailyValues(): Iterator<DailyValue> {
+    for (const month of entries.listMonths(metric.id)) {
+      yield* readDailyValues(month);
+    }
+  }
+
+  function* iterateRecordedDays(): Iterator<RecordedDay> {
+    for (const month of entries.listMonths(metric.id)) {
+      const sortedEntries = readLiveEntries(month).sort(compareNewestFirst);
+      const entriesByDate = groupByKey(sortedEntries, getEntryDate);
+      for (const { date, value } of readDailyValues(month)) {
+        yield { date, value, entries: entriesByDate.get(date) ?? [] };
+      }
+    }
+  }
+
+  return {
+    metric,
+    dashboard,
+    milestones: milestones
+      .listRows()
+      .filter(
+        milestone => milestone.metricId === metric.id && isLive(milestone),
+      )
+      .sort(
+        (left, right) =>
+          Date.parse(left.targetDate) - Date.parse(right.targetDate),
+      ),
+    dailyValues: { [Symbol.iterator]: iterateDailyValues },
+    recordedDays: { [Symbol.iterator]: iterateRecordedDays },
+  };
+}
