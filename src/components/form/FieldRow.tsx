@@ -1,0 +1,22 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../../theme';
+
+const MIN_FIELD_WIDTH = 136;
+
+/** Places fields side by side, or below each other when the text would not fit. */
+export function FieldRow({ children }: { children: ReactNode }): ReactElement {
+  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <View style={styles.row}>
+      {Children.map(children, field => (
+        <View style={[styles.cell, { flexBasis }]}>{field}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  cell: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, type ColorName } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  icon?: IconName;
+  iconColor?: ColorName;
+  /** Muted text at the end of the row. */
+  detail?: string;
+  /** A badge, value or control at the end of the row. */
+  accessory?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to true for a row with `onPress`. */
+  hasChevron?: boolean;
+  spokenLabel?: string;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  icon,
+  iconColor = 'accent',
+  detail,
+  accessory,
+  onPress,
+  hasChevron = onPress !== undefined,
+  spokenLabel,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} color={iconColor} />}
+      <View style={styles.texts}>
+        <Text weight="medium" color={titleColor}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {detail ? (
+        <Text
+          variant="label"
+          color="textMuted"
+          align="right"
+          style={styles.detail}
+        >
+          {detail}
+        </Text>
+      ) : null}
+      {accessory}
+      {hasChevron && <Icon name="chevron-right" size={12} color="neutral" />}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      aria-label={spokenLabel}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+  detail: { maxWidth: '40%' },
+});
