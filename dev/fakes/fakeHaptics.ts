@@ -1,0 +1,3 @@
+import type { Haptics } from '../../src/platform/haptics/Haptics';
+
+export const fakeHaptics: Haptics = { playFeedback: () => {} };

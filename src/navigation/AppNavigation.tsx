@@ -1,0 +1,52 @@
+import {
+  createStaticNavigation,
+  DefaultTheme,
+  type LinkingOptions,
+  type ParamListBase,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import type { Platform } from '../platform/Platform';
+import { useServices } from '../services/ServicesContext';
+import { useTheme, type Theme } from '../theme';
+import { URL_PREFIX } from './deepLinks';
+import { RootStack } from './RootStack';
+
+const Navigation = createStaticNavigation(RootStack);
+
+function createLinkingOptions({
+  links,
+  notifications,
+}: Platform): LinkingOptions<ParamListBase> {
+  return {
+    prefixes: [URL_PREFIX],
+    // Puts home below a linked screen, so that Back has somewhere to go.
+    config: { initialRouteName: 'Home', screens: {} },
+    getInitialURL: async () =>
+      (await links.getInitialUrl()) ?? notifications.getInitialUrl(),
+    subscribe(listener) {
+      const unsubscribeFromLinks = links.onUrl(listener);
+      const unsubscribeFromNotifications = notifications.onUrl(listener);
+      return () => {
+        unsubscribeFromLinks();
+        unsubscribeFromNotifications();
+      };
+    },
+  };
+}
+
+function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
+  return {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+}
+
+export function AppNavigation(): ReactElement {
+  const { platform } = useServices();
+  const theme = useTheme();
+  const linking = useMemo(() => createLinkingOptions(platform), [platform]);
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  return <Navigation linking={linking} theme={navigationTheme} />;
+}

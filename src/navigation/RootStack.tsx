@@ -1,0 +1,37 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { accountRoutes } from './routes/accountRoutes';
+import { assistantRoutes } from './routes/assistantRoutes';
+import { backupRoutes } from './routes/backupRoutes';
+import { connectionRoutes } from './routes/connectionRoutes';
+import { dashboardRoutes } from './routes/dashboardRoutes';
+import { healthRoutes } from './routes/healthRoutes';
+import { metricEditorRoutes } from './routes/metricEditorRoutes';
+import { metricRoutes } from './routes/metricRoutes';
+import { reminderRoutes } from './routes/reminderRoutes';
+import { widgetRoutes } from './routes/widgetRoutes';
+
+export const RootStack = createNativeStackNavigator({
+  initialRouteName: 'Home',
+  screenOptions: { headerShown: false },
+  screens: {
+    ...dashboardRoutes,
+    ...metricRoutes,
+    ...metricEditorRoutes,
+    ...reminderRoutes,
+    Settings: { screen: SettingsScreen, linking: 'settings' },
+    ...accountRoutes,
+    ...connectionRoutes,
+    ...healthRoutes,
+    ...widgetRoutes,
+    ...assistantRoutes,
+    ...backupRoutes,
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+// Types `useNavigation` with the parameters that each screen declares.
+declare module '@react-navigation/core' {
+  interface RootNavigator extends RootStackType {}
+}

@@ -1,0 +1,5 @@
+import { HomeScreen } from '../../screens/Home/HomeScreen';
+
+export const dashboardRoutes = {
+  Home: { screen: HomeScreen, linking: '' },
+};

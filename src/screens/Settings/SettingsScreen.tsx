@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScreenHeader, ScrollScreen } from '../../components/layout';
+import { ListCard } from '../../components/ui';
+import { AppearanceRow } from './AppearanceRow';
+import { LanguageRow } from './LanguageRow';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen header={<ScreenHeader title={t('settings.title')} />}>
+      <ListCard>
+        <LanguageRow />
+        <AppearanceRow />
+      </ListCard>
+    </ScrollScreen>
+  );
+}
