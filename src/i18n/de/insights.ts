@@ -1,3 +1,29 @@
 import type { Translations } from '../en';
 
-export const insights: Translations['insights'] = {};
+export const insights: Translations['insights'] = {
+  title: 'Einblicke',
+  change: {
+    up: 'Diese Woche {{percent}} höher',
+    down: 'Diese Woche {{percent}} niedriger',
+    upFromZero: 'Diese Woche gestiegen',
+    downFromZero: 'Diese Woche gesunken',
+    detail: 'Im Schnitt {{current}}, zuvor {{previous}}',
+  },
+  namedChange: {
+    up: '{{name}}: {{percent}} höher',
+    down: '{{name}}: {{percent}} niedriger',
+    upFromZero: '{{name}} gestiegen',
+    downFromZero: '{{name}} gesunken',
+    detail: 'Größte Änderung der Woche',
+  },
+  streak: {
+    title: '{{dayCount}} Tage im Zielbereich',
+    cappedTitle: 'Über ein Jahr im Zielbereich',
+    detail: 'Seit {{date}}: {{range}}',
+  },
+  milestone: {
+    title: 'Meilenstein in Gefahr',
+    detail: 'Im Rückstand für {{target}} bis {{date}}',
+    namedDetail: '{{name}}: {{target}} bis {{date}}',
+  },
+};

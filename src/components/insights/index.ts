@@ -1,0 +1,3 @@
+export { getInsightKey } from './describeInsight';
+export { InsightRow } from './InsightRow';
+export { useInsights } from './useInsights';
