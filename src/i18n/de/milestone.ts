@@ -1,3 +1,43 @@
 import type { Translations } from '../en';
 
-export const milestone: Translations['milestone'] = {};
+export const milestone: Translations['milestone'] = {
+  title: '{{name}} {{value}} bis {{date}}',
+  state: {
+    onTrack: 'Im Plan',
+    behind: 'Im Rückstand',
+    achieved: 'Erreicht',
+    missed: 'Verpasst',
+  },
+  projectedDate: 'Bei diesem Tempo: {{date}}',
+  remaining: 'Noch {{difference}}',
+  reached: 'Du hast dein Ziel erreicht',
+  shortfall: 'Am Ende fehlten {{difference}}',
+  start: 'Start {{value}}',
+  expected: 'Soll heute {{value}}',
+  target: 'Ziel {{value}}',
+  progress: 'Fortschritt',
+  editor: {
+    newTitle: 'Neuer Meilenstein',
+    editTitle: 'Meilenstein bearbeiten',
+    targetValue: 'Zielwert',
+    targetDate: 'Zieldatum',
+    startValue: 'Startwert',
+    startDate: 'Startdatum',
+    sameValue: 'Das Ziel muss sich vom Startwert unterscheiden.',
+    dateOrder: 'Das Zieldatum muss nach dem Startdatum liegen.',
+    promptTitle: 'Setze ein Ziel für {{name}}',
+    promptMessage: 'Du siehst dann, welches Tempo dafür nötig ist.',
+    paceTitle: {
+      day: '{{change}} pro Tag',
+      week: '{{change}} pro Woche',
+      month: '{{change}} pro Monat',
+    },
+    paceDetail_one: '{{change}} in {{count}} Tag',
+    paceDetail_other: '{{change}} in {{count}} Tagen',
+    delete: 'Meilenstein löschen',
+    deleteTitle: 'Diesen Meilenstein löschen?',
+    deleteMessage: 'Nur der Meilenstein wird gelöscht. Deine Werte bleiben.',
+    removedTitle: 'Meilenstein entfernt',
+    removedMessage: 'Er wurde gelöscht, vielleicht auf einem anderen Gerät.',
+  },
+};
