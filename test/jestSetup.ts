@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { PHONE_SIZE, setWindowSize } from './windowSize';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -9,3 +10,6 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// The preset's window is as wide as a tablet's.
+beforeEach(() => setWindowSize(PHONE_SIZE));

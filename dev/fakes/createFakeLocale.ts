@@ -8,6 +8,8 @@ export const US_LOCALE: LocaleSettings = {
   languageCodes: ['en'],
   decimalSeparator: '.',
   uses24HourClock: false,
+  usesMetricSystem: false,
+  currencyCode: 'USD',
   timeZone: 'UTC',
 };
 
@@ -16,6 +18,8 @@ export const GERMAN_LOCALE: LocaleSettings = {
   languageCodes: ['de'],
   decimalSeparator: ',',
   uses24HourClock: true,
+  usesMetricSystem: true,
+  currencyCode: 'EUR',
   timeZone: 'Europe/Berlin',
 };
 

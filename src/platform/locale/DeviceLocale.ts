@@ -8,6 +8,9 @@ export interface LocaleSettings {
   /** The separator on the number keypad. */
   decimalSeparator: DecimalSeparator;
   uses24HourClock: boolean;
+  usesMetricSystem: boolean;
+  /** The region's ISO 4217 code, such as `EUR`. */
+  currencyCode: string;
   /** An IANA name, such as `Europe/Berlin`. */
   timeZone: string;
 }
