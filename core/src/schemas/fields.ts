@@ -23,8 +23,8 @@ export const idSchema = z.uuid().toLowerCase();
 /** An instant, normalized to UTC with milliseconds so that string order is time order. */
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine(hasSupportedYear, { error: YEAR_ERROR, abort: true })
-  .overwrite(normalizeTimestamp);
+  .overwrite(normalizeTimestamp)
+  .refine(hasSupportedYear, YEAR_ERROR);
 
 /** A calendar day without a time zone, as `YYYY-MM-DD`. */
 export const localDateSchema = z.iso
