@@ -71,6 +71,7 @@ form {
 }
 
 fieldset {
+  min-width: 0;
   margin: 0;
   padding: 0 16px;
   border: 1px solid var(--border);
@@ -100,6 +101,8 @@ input {
 }
 
 select {
+  min-width: 0;
+  text-overflow: ellipsis;
   min-height: 44px;
   border: 0;
   background: var(--surface);

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import type { AddressInfo } from 'node:net';
 import { parse as parseForm } from 'node:querystring';
 import Fastify, { type FastifyRequest } from 'fastify';
 import { createHttpAdapter } from '../../server/src/connections/providers/httpAdapter';
@@ -52,7 +53,7 @@ export async function startFakeProviders({
     async (_request: FastifyRequest, body: string) => parseForm(body),
   );
   const getOrigin = (): string =>
-    `http://${new URL(publicUrl).hostname}:${app.addresses()[0].port}`;
+    `http://${new URL(publicUrl).hostname}:${(app.server.address() as AddressInfo).port}`;
   const providers = services.map(
     service => new FakeProvider(service, clock, getOrigin),
   );

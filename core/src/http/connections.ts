@@ -12,6 +12,17 @@ import {
   MAX_UNIT_LENGTH,
 } from '../schemas/metric';
 
+/** A provider's refusal is never 401, 402 or 403, which the app reads as its own sign-out or lapse. */
+export const CONNECTION_ERROR_STATUSES = {
+  authorization_denied: 400,
+  authorization_expired: 400,
+  authorization_failed: 400,
+  connection_not_found: 404,
+  provider_not_found: 404,
+  provider_account_mismatch: 409,
+  provider_unavailable: 502,
+} as const;
+
 /** Has no colon, so that a `sourceRef` splits in exactly one way. */
 const slugSchema = z.string().regex(/^[\w-]{1,60}$/);
 

@@ -1,12 +1,12 @@
 import { randomBytes } from 'node:crypto';
-import { formatValidationError } from '@rangeline/core';
 import { z } from 'zod';
+import { parseEnvironment, type Environment } from '../config';
 import { createHttpAdapter } from './providers/httpAdapter';
 import {
   secureUrlSchema,
   type ProviderAdapter,
 } from './providers/ProviderAdapter';
-import { readProviderFile, type Environment } from './providers/providerFile';
+import { readProviderFile } from './providers/providerFile';
 import { REQUEST_TIMEOUT_MS } from './providers/providerRequest';
 import { ENCRYPTION_KEY_BYTES } from './tokens/tokenEncryption';
 
@@ -19,11 +19,10 @@ export interface ConnectionSettings {
   oauthTimeoutMs: number;
 }
 
-const variableSchema = z.string('Required when PROVIDERS_CONFIG_PATH is set');
-
 const environmentSchema = z.object({
-  PUBLIC_URL: variableSchema.pipe(secureUrlSchema),
-  TOKEN_ENCRYPTION_KEY: variableSchema
+  PUBLIC_URL: secureUrlSchema,
+  TOKEN_ENCRYPTION_KEY: z
+    .string()
     .transform(text => Buffer.from(text, 'base64'))
     .refine(
       key => key.length === ENCRYPTION_KEY_BYTES,
@@ -48,10 +47,7 @@ export async function loadConnectionSettings(
   if (!path) {
     return createEmptySettings();
   }
-  const { data: variables, error } = environmentSchema.safeParse(environment);
-  if (error) {
-    throw new Error(formatValidationError(error));
-  }
+  const variables = parseEnvironment(environmentSchema, environment);
   const definitions = await readProviderFile(path, environment);
   return {
     providers: definitions.map(definition =>

@@ -5,7 +5,8 @@ import type {
   LocalDate,
   Timestamp,
 } from '@rangeline/core';
-import type { GeneratedAlways, Selectable, Updateable } from 'kysely';
+import type { GeneratedAlways, Selectable, UpdateObject } from 'kysely';
+import type { Tables } from '../database/tables';
 
 interface PendingAuthorizationTable {
   stateHash: string;
@@ -66,7 +67,7 @@ export interface ConnectionTables {
 }
 
 export type ConnectionRow = Selectable<ConnectionTable>;
-export type ConnectionUpdate = Updateable<ConnectionTable>;
+export type ConnectionUpdate = UpdateObject<Tables, 'connections'>;
 
 export const ACTIVE_STATE = {
   status: 'active',

@@ -1,4 +1,4 @@
-import type { ConnectionErrorCode, ConnectionRun } from '@rangeline/core';
+import { sql } from 'kysely';
 import type { ServerDependencies } from '../../dependencies';
 import type { ConnectionError } from '../ConnectionError';
 import { enqueueImport } from '../scheduling/importQueue';
@@ -7,85 +7,75 @@ import {
   calculateNextSyncTime,
   calculateRetryTime,
 } from '../scheduling/nextSyncTime';
-import { ACTIVE_STATE } from '../tables';
+import {
+  ACTIVE_STATE,
+  type ConnectionRow,
+  type ConnectionUpdate,
+} from '../tables';
 import { clearPageTokens } from './checkpoints';
 import type { ImportRun } from './ImportRun';
 import { recordRun } from './runHistory';
 
-function summarizeRun(
+/** Returns undefined, and stores nothing, if the run has lost its lease. */
+function saveOutcome(
+  { database, clock }: ServerDependencies,
   { lease, startedAt, counts }: ImportRun,
-  errorCode: ConnectionErrorCode | null,
-  now: Date,
-): ConnectionRun {
-  return {
-    id: lease.runId,
-    startedAt,
-    finishedAt: now.toISOString(),
-    outcome: errorCode ? 'failed' : 'succeeded',
-    errorCode,
-    ...counts,
-  };
+  update: ConnectionUpdate,
+): Promise<ConnectionRow | undefined> {
+  return database.transaction().execute(async transaction => {
+    const connection = await releaseLease(transaction, lease, update);
+    if (connection) {
+      await recordRun(transaction, connection.id, {
+        id: lease.runId,
+        startedAt,
+        finishedAt: clock.getCurrentTime().toISOString(),
+        outcome: connection.errorCode ? 'failed' : 'succeeded',
+        errorCode: connection.errorCode,
+        ...counts,
+      });
+    }
+    return connection;
+  });
 }
 
 export async function finishSuccessfulRun(
   dependencies: ServerDependencies,
   run: ImportRun,
 ): Promise<void> {
-  const { database, clock } = dependencies;
-  const now = clock.getCurrentTime();
-  const isRunRequested = await database
-    .transaction()
-    .execute(async transaction => {
-      const connection = await releaseLease(transaction, run.lease, {
-        ...ACTIVE_STATE,
-        lastSyncAt: now.toISOString(),
-      });
-      if (!connection) {
-        return false;
-      }
-      await recordRun(transaction, connection.id, summarizeRun(run, null, now));
-      // A request during the run has set `nextSyncAt`, which then stays.
-      await transaction
-        .updateTable('connections')
-        .set({
-          nextSyncAt: connection.nextSyncAt ?? calculateNextSyncTime(now),
-        })
-        .where('id', '=', connection.id)
-        .execute();
-      return connection.nextSyncAt !== null;
-    });
-  if (isRunRequested) {
-    await enqueueImport(dependencies, run.connection);
+  const now = dependencies.clock.getCurrentTime();
+  const scheduledAt = calculateNextSyncTime(now);
+  const connection = await saveOutcome(dependencies, run, {
+    ...ACTIVE_STATE,
+    lastSyncAt: now.toISOString(),
+    // A request during the run has set `next_sync_at`, which then stays.
+    nextSyncAt: sql`coalesce(next_sync_at, ${scheduledAt})`,
+  });
+  if (connection && connection.nextSyncAt !== scheduledAt) {
+    await enqueueImport(dependencies, connection);
   }
 }
 
 export async function finishFailedRun(
-  { database, clock }: ServerDependencies,
+  dependencies: ServerDependencies,
   run: ImportRun,
   { code, message, retryAfter }: ConnectionError,
 ): Promise<void> {
-  const now = clock.getCurrentTime();
+  const { database, clock } = dependencies;
   const isRevoked = code === 'access_revoked';
   const failureCount = run.connection.failureCount + 1;
-  await database.transaction().execute(async transaction => {
-    const connection = await releaseLease(transaction, run.lease, {
-      status: isRevoked ? 'revoked' : 'error',
-      errorCode: code,
-      errorMessage: message,
-      failureCount,
-      nextSyncAt: isRevoked
-        ? null
-        : calculateRetryTime(now, failureCount, retryAfter),
-    });
-    if (!connection) {
-      return;
-    }
-    await recordRun(transaction, connection.id, summarizeRun(run, code, now));
-    // A page token can itself cause a failure. After a rate limit it stays, or a
-    // window with more pages than the limit allows would never complete.
-    if (code !== 'rate_limited') {
-      await clearPageTokens(transaction, connection.id);
-    }
+  // A page token can itself cause a failure. After a rate limit it stays, or a
+  // window with more pages than the limit allows would never complete.
+  if (code !== 'rate_limited') {
+    await clearPageTokens(database, run.connection.id);
+  }
+  await saveOutcome(dependencies, run, {
+    status: isRevoked ? 'revoked' : 'error',
+    errorCode: code,
+    errorMessage: message,
+    failureCount,
+    nextSyncAt: isRevoked
+      ? null
+      : calculateRetryTime(clock.getCurrentTime(), failureCount, retryAfter),
   });
 }
 

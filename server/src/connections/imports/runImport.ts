@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ServerDependencies } from '../../dependencies';
+import { HttpError } from '../../http/HttpError';
 import { hasActiveSubscription } from '../../subscription/subscriptions';
 import { ConnectionError } from '../ConnectionError';
 import { getProvider } from '../providers/providerLookup';
@@ -22,7 +23,8 @@ function handleRunError(
   run: ImportRun,
   error: unknown,
 ): Promise<void> {
-  if (error instanceof RunCancelledError) {
+  // The account lock throws an `HttpError` once the account is deleted.
+  if (error instanceof RunCancelledError || error instanceof HttpError) {
     return finishCancelledRun(dependencies, run);
   }
   const logger = dependencies.logger.child({

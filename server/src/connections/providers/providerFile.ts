@@ -1,14 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { formatValidationError } from '@rangeline/core';
 import { z } from 'zod';
+import type { Environment } from '../../config';
 import type { HttpProviderDefinition } from './httpAdapter';
 import {
   providerIdentitySchema,
   secureUrlSchema,
   streamDefinitionSchema,
 } from './ProviderAdapter';
-
-export type Environment = Record<string, string | undefined>;
 
 function areUnique(values: string[]): boolean {
   return new Set(values).size === values.length;

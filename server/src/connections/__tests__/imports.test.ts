@@ -1,0 +1,227 @@
+import { createImportedEntryId } from '@rangeline/core';
+import { buildSample, it } from './support';
+
+it("stores a sample as an external entry in the metric's unit and the account's time zone", async ({
+  createClient,
+  provider,
+}) => {
+  provider.samples.setSamples('weight', [
+    { externalId: 'w1', value: 160, recordedAt: '2026-06-15T03:00:00-04:00' },
+  ]);
+  const client = await createClient({ timeZone: 'Europe/Berlin' });
+  await client.connectProvider();
+  const metric = await client.linkMetric({ unit: 'kg' });
+
+  await client.runJob();
+
+  expect(await client.pullEntries()).toEqual([
+    {
+      id: createImportedEntryId(metric.id, 'demo-scale:weight', 'w1'),
+      metricId: metric.id,
+      value: 72.5747792,
+      recordedAt: '2026-06-15T07:00:00.000Z',
+      utcOffsetMinutes: 120,
+      note: null,
+      origin: 'external',
+      externalId: 'w1',
+      isUserEdited: false,
+      updatedAt: '2026-06-15T12:00:00.000Z',
+      deletedAt: null,
+    },
+  ]);
+});
+
+it('fetches the history in 30-day windows, newest first', async ({
+  client,
+  provider,
+}) => {
+  await client.linkMetric({ importStartDate: '2026-04-01' });
+
+  await client.runJob();
+
+  expect(provider.listRequests('samples')).toMatchObject([
+    {
+      startTime: '2026-05-18T00:00:00.000Z',
+      endTime: '2026-06-17T00:00:00.000Z',
+    },
+    {
+      startTime: '2026-04-18T00:00:00.000Z',
+      endTime: '2026-05-18T00:00:00.000Z',
+    },
+    {
+      startTime: '2026-03-31T00:00:00.000Z',
+      endTime: '2026-04-18T00:00:00.000Z',
+    },
+  ]);
+});
+
+it('fetches from seven days before the checkpoint in later runs', async ({
+  client,
+  provider,
+}) => {
+  await client.linkMetric({ importStartDate: '2026-04-01' });
+  await client.runJob();
+  provider.clearRequests();
+
+  await client.runSync();
+
+  expect(provider.listRequests('samples')).toMatchObject([
+    { startTime: '2026-06-08T00:00:00.000Z' },
+  ]);
+});
+
+it("starts at midnight of importStartDate in the account's time zone", async ({
+  createClient,
+  provider,
+}) => {
+  provider.samples.setSamples('weight', [
+    {
+      externalId: 'before',
+      value: 160,
+      recordedAt: '2026-05-31T23:59:00+09:00',
+    },
+    {
+      externalId: 'first',
+      value: 161,
+      recordedAt: '2026-06-01T00:00:00+09:00',
+    },
+  ]);
+  const client = await createClient({ timeZone: 'Asia/Tokyo' });
+  await client.connectProvider();
+  await client.linkMetric({ importStartDate: '2026-06-01' });
+
+  await client.runJob();
+
+  expect(await client.pullValues()).toEqual([161]);
+});
+
+it("omits today's total when importStartDate is tomorrow", async ({
+  client,
+  provider,
+}) => {
+  provider.samples.setSamples('weight', [
+    buildSample({ recordedAt: '2026-06-15' }),
+  ]);
+  await client.linkMetric({
+    aggregation: 'sum',
+    importStartDate: '2026-06-16',
+  });
+
+  await client.runJob();
+
+  expect(await client.listRuns()).toMatchObject([
+    { outcome: 'succeeded', addedCount: 0, skippedCount: 0 },
+  ]);
+});
+
+it('imports one year without an importStartDate', async ({
+  client,
+  provider,
+}) => {
+  provider.samples.setSamples('weight', [
+    { externalId: 'before', value: 160, recordedAt: '2025-06-14' },
+    { externalId: 'first', value: 161, recordedAt: '2025-06-15' },
+  ]);
+  await client.linkMetric({ importStartDate: null });
+
+  await client.runJob();
+
+  expect(await client.pullValues()).toEqual([161]);
+});
+
+it('imports the whole history into a second metric of the same stream', async ({
+  client,
+  provider,
+}) => {
+  provider.samples.setSamples('weight', [
+    buildSample({ value: 140, recordedAt: '2026-06-01' }),
+  ]);
+  await client.linkMetric({ unit: 'lb' });
+  await client.runJob();
+  await client.linkMetric({ unit: 'st' });
+
+  await client.runJob();
+
+  expect(await client.pullValues()).toEqual([10, 140]);
+});
+
+it('converts the history when the metric is linked again in another unit', async ({
+  client,
+  provider,
+}) => {
+  provider.samples.setSamples('weight', [
+    buildSample({ value: 140, recordedAt: '2026-06-01' }),
+  ]);
+  const metric = await client.linkMetric({ unit: 'lb' });
+  await client.runJob();
+  await client.pushUpdate('metrics', metric, { unit: 'st' });
+
+  await client.runJob();
+
+  expect(await client.pullValues()).toEqual([10]);
+});
+
+it('reports a unit that does not convert, and imports the other metrics', async ({
+  client,
+  provider,
+}) => {
+  provider.samples.setSamples('weight', [buildSample({ value: 160 })]);
+  await client.linkMetric({ unit: 'km' });
+  await client.linkMetric({ unit: 'lb' });
+
+  await client.runJob();
+
+  expect(await client.pullValues()).toEqual([160]);
+  expect(await client.getConnection()).toMatchObject({
+    status: 'error',
+    errorCode: 'incompatible_unit',
+  });
+});
+
+it('reports the progress of a running first import', async ({
+  client,
+  provider,
+}) => {
+  provider.samples.setSamples('weight', [buildSample()]);
+  await client.linkMetric({ importStartDate: '2026-04-19' });
+  const connections: unknown[] = [];
+  provider.injectFault('samples', async () =>
+    connections.push(await client.getConnection()),
+  );
+
+  await client.runJob();
+
+  expect(connections).toMatchObject([
+    {
+      currentRun: { state: 'running' },
+      importProgress: { fraction: 0, oldestDate: null, entryCount: 0 },
+    },
+    {
+      currentRun: { state: 'running' },
+      importProgress: {
+        fraction: 0.5,
+        oldestDate: '2026-05-18',
+        entryCount: 1,
+      },
+    },
+  ]);
+});
+
+it('alternates with a metric that is linked during a first import', async ({
+  client,
+  provider,
+}) => {
+  await client.linkMetric({ importStartDate: '2026-04-01' });
+  provider.injectFault(
+    'samples',
+    () => client.linkMetric({ sourceRef: 'demo-scale:muscle-mass' }),
+    { requestCount: 1 },
+  );
+
+  await client.runJob();
+
+  const streamKeys = provider
+    .listRequests('samples')
+    .map(({ streamKey }) => streamKey);
+  expect(streamKeys).toEqual(['weight', 'weight', 'muscle-mass', 'weight']);
+});

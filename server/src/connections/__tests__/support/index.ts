@@ -1,0 +1,3 @@
+export * from '../../../../../dev/providers/faults';
+export * from './connectionTest';
+export * from './testServices';
