@@ -3,13 +3,22 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database, DatabaseTransaction } from '../database/database';
 import { COLUMN_TYPES, getRowFields } from './rowColumns';
 
+/** The versions after `sinceVersion`, up to and including `endVersion`. */
+export interface VersionRange {
+  sinceVersion: number;
+  endVersion: number;
+}
+
 // Raw SQL, because Kysely's builder cannot type a query whose table is a type parameter.
 
 function listColumns(table: TableName): RawBuilder<unknown> {
   return sql.join(getRowFields(table).map(field => sql.ref(field)));
 }
 
-/** Includes tombstones. */
+/**
+ * Includes tombstones. The lateral join makes one key lookup per id; with
+ * `id = any(ids)`, the planner scans the whole of an account that it underestimates.
+ */
 export async function findRowsByIds<Table extends TableName>(
   database: Database,
   table: Table,
@@ -17,18 +26,20 @@ export async function findRowsByIds<Table extends TableName>(
   ids: string[],
 ): Promise<TableRow<Table>[]> {
   const { rows } = await sql<TableRow<Table>>`
-    select ${listColumns(table)} from ${sql.table(table)}
-    where account_id = ${accountId} and id = any(${ids}::uuid[])
+    select stored.* from unnest(${ids}::uuid[]) as requested_id
+    cross join lateral (
+      select ${listColumns(table)} from ${sql.table(table)}
+      where account_id = ${accountId} and id = requested_id limit 1
+    ) as stored
   `.execute(database);
   return rows;
 }
 
-/** Returns the rows written after `sinceVersion`, up to and including `endVersion`. */
 export async function findRowsByVersion<Table extends TableName>(
   database: Database,
   table: Table,
   accountId: string,
-  { sinceVersion, endVersion }: { sinceVersion: number; endVersion: number },
+  { sinceVersion, endVersion }: VersionRange,
 ): Promise<TableRow<Table>[]> {
   const { rows } = await sql<TableRow<Table>>`
     select ${listColumns(table)} from ${sql.table(table)}

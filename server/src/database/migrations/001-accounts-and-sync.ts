@@ -40,6 +40,8 @@ const createAccountTables = sql`
 `;
 
 // Parent ids have no foreign keys, because a child can arrive before its parent.
+// Every sync_version is positive. The predicate only keeps the planner from using that
+// index for lookups by id, which it does when it underestimates an account's size.
 const createSyncedTables = sql`
   create table dashboards (
     account_id uuid not null references accounts on delete cascade,
@@ -54,7 +56,7 @@ const createSyncedTables = sql`
     sort_index integer not null,
     primary key (account_id, id)
   );
-  create index on dashboards (account_id, sync_version);
+  create index on dashboards (account_id, sync_version) where sync_version > 0;
 
   create table metrics (
     account_id uuid not null references accounts on delete cascade,
@@ -77,7 +79,7 @@ const createSyncedTables = sql`
     widget_pinned boolean not null,
     primary key (account_id, id)
   );
-  create index on metrics (account_id, sync_version);
+  create index on metrics (account_id, sync_version) where sync_version > 0;
 
   create table milestones (
     account_id uuid not null references accounts on delete cascade,
@@ -92,7 +94,7 @@ const createSyncedTables = sql`
     target_date date not null,
     primary key (account_id, id)
   );
-  create index on milestones (account_id, sync_version);
+  create index on milestones (account_id, sync_version) where sync_version > 0;
 
   create table entries (
     account_id uuid not null references accounts on delete cascade,
@@ -110,7 +112,7 @@ const createSyncedTables = sql`
     is_user_edited boolean not null,
     primary key (account_id, id)
   );
-  create index on entries (account_id, sync_version);
+  create index on entries (account_id, sync_version) where sync_version > 0;
   create index on entries (account_id, metric_id, recorded_at) where deleted_at is null;
 `;
 

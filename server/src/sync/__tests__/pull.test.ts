@@ -54,6 +54,18 @@ it('has no further page after exactly 1,000 rows', async () => {
   expect((await pullPage()).hasMore).toBe(false);
 });
 
+it('fills a page across the versions that rewritten rows left behind', async () => {
+  const entries = Array.from({ length: 600 }, () => buildEntry());
+  const edits = entries.map(entry => ({
+    ...entry,
+    updatedAt: '2030-01-01T00:00:00.000Z',
+  }));
+  await user.post('/sync/push', { entries });
+  await user.post('/sync/push', { entries: edits });
+
+  expect(await pullPage()).toMatchObject({ entries: edits, hasMore: false });
+});
+
 describe('with 600 entries, a dashboard and 600 more entries', () => {
   beforeEach(async () => {
     await pushEntries(600);
