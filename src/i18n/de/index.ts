@@ -17,6 +17,7 @@ import { reading } from './reading';
 import { reminders } from './reminders';
 import { search } from './search';
 import { settings } from './settings';
+import { sources } from './sources';
 import { sync } from './sync';
 import { validation } from './validation';
 import { widgets } from './widgets';
@@ -40,6 +41,7 @@ export const de: Translations = {
   reminders,
   search,
   settings,
+  sources,
   sync,
   validation,
   widgets,

@@ -16,6 +16,7 @@ import { reading } from './reading';
 import { reminders } from './reminders';
 import { search } from './search';
 import { settings } from './settings';
+import { sources } from './sources';
 import { sync } from './sync';
 import { validation } from './validation';
 import { widgets } from './widgets';
@@ -39,6 +40,7 @@ export const en = {
   reminders,
   search,
   settings,
+  sources,
   sync,
   validation,
   widgets,

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReading } from '../components/metric/useReading';
+import { ValueText } from '../components/metric/ValueText';
+import { ListRow, Text } from '../components/ui';
+import type { TrackedMetric } from '../store/tracker';
+import type { Source } from './Source';
+import { useLinkedMetrics } from './useLinkedMetrics';
+import { useTrackSource } from './useTrackSource';
+
+interface SourceRowProps {
+  source: Source;
+}
+
+function LinkedMetricRow({
+  source,
+  trackedMetric,
+}: SourceRowProps & { trackedMetric: TrackedMetric }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { metric, dashboard } = trackedMetric;
+  const { valueText } = useReading(trackedMetric);
+  const subtitle = t(
+    metric.unit === source.unit ? 'sources.linked' : 'sources.linkedConverted',
+    {
+      dashboard: dashboard.name,
+      metric: metric.name,
+      sourceUnit: source.unit,
+      unit: metric.unit,
+    },
+  );
+  return (
+    <ListRow
+      title={source.name}
+      subtitle={subtitle}
+      accessory={
+        <View style={styles.value}>
+          <ValueText valueText={valueText} unit={metric.unit} />
+        </View>
+      }
+      onPress={() =>
+        navigation.navigate('MetricDetail', { metricId: metric.id })
+      }
+    />
+  );
+}
+
+function UntrackedRow({ source }: SourceRowProps): ReactElement {
+  const { t } = useTranslation();
+  const trackSource = useTrackSource();
+  if (!source.isLinkable) {
+    return <ListRow title={source.name} subtitle={t('sources.notTracked')} />;
+  }
+  return (
+    <ListRow
+      title={source.name}
+      subtitle={t('sources.notTracked')}
+      spokenLabel={t('sources.track.title', { name: source.name })}
+      accessory={
+        <Text variant="label" color="accent">
+          {t('sources.track.action')}
+        </Text>
+      }
+      hasChevron={false}
+      onPress={() => trackSource(source)}
+    />
+  );
+}
+
+/** The metrics that are linked to `source`, or the offer to track it. */
+export function SourceRow({ source }: SourceRowProps): ReactElement {
+  const linkedMetrics = useLinkedMetrics(source);
+  if (linkedMetrics.length === 0) {
+    return <UntrackedRow source={source} />;
+  }
+  return (
+    <>
+      {linkedMetrics.map(trackedMetric => (
+        <LinkedMetricRow
+          key={trackedMetric.metric.id}
+          source={source}
+          trackedMetric={trackedMetric}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { maxWidth: '45%' },
+});

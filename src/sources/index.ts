@@ -1,0 +1,12 @@
+export { findCompatibleUnit, getLinkUnit } from './linkUnit';
+export {
+  isLinkedTo,
+  type Source,
+  type SourceKind,
+  type SourceNotice,
+} from './Source';
+export { SourceNoticeBanner } from './SourceNoticeBanner';
+export { SourceRow } from './SourceRow';
+export { useEntrySourceName } from './useEntrySourceName';
+export { useSourceNotice } from './useSourceNotice';
+export { useSource, useSources } from './useSources';

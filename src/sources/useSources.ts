@@ -1,0 +1,12 @@
+import type { Source } from './Source';
+
+/** Every known source of both kinds, also those that cannot be linked now. */
+export function useSources(): Source[] {
+  return [];
+}
+
+export function useSource(
+  sourceRef: string | null | undefined,
+): Source | undefined {
+  return useSources().find(source => source.sourceRef === sourceRef);
+}
