@@ -1,3 +1,8 @@
+import {
+  createAccountServices,
+  startAccountServices,
+  type AccountServices,
+} from '../account/createAccountServices';
 import type { Platform } from '../platform/Platform';
 import type { Unsubscribe } from '../platform/Unsubscribe';
 import {
@@ -6,12 +11,13 @@ import {
 } from './createDeviceServices';
 
 /** One app instance's state and logic, without its UI. */
-export interface Services extends DeviceServices {}
+export interface Services extends DeviceServices, AccountServices {}
 
 /** Reads storage and starts nothing, so it is safe to call during rendering. */
 export function createServices(platform: Platform): Services {
   const device = createDeviceServices(platform);
-  return { ...device };
+  const account = createAccountServices(device);
+  return { ...device, ...account };
 }
 
 /** Starts every timer and listener, and returns the function that stops them. */
@@ -20,6 +26,7 @@ export function startServices(services: Services): Unsubscribe {
   const stopFunctions = [
     platform.lifecycle.onBackground(repositories.entries.clearCache),
     services.calendar.start(),
+    startAccountServices(services),
   ];
   return () => stopFunctions.forEach(stopService => stopService());
 }

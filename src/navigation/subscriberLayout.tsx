@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+export function renderSubscriberLayout({
+  children,
+}: {
+  children: ReactElement;
+}): ReactElement {
+  return children;
+}
