@@ -5,6 +5,7 @@ import {
 } from '../account/createAccountServices';
 import type { Platform } from '../platform/Platform';
 import type { Unsubscribe } from '../platform/Unsubscribe';
+import { startWidgetRefresh } from '../widgets/startWidgetRefresh';
 import {
   createDeviceServices,
   type DeviceServices,
@@ -26,6 +27,7 @@ export function startServices(services: Services): Unsubscribe {
   const stopFunctions = [
     platform.lifecycle.onBackground(repositories.entries.clearCache),
     services.calendar.start(),
+    startWidgetRefresh(services),
     startAccountServices(services),
   ];
   return () => stopFunctions.forEach(stopService => stopService());

@@ -3,6 +3,6 @@ import { WidgetsScreen } from '../../screens/Widgets/WidgetsScreen';
 import { SHEET_OPTIONS } from '../sheetOptions';
 
 export const widgetRoutes = {
-  Widgets: { screen: WidgetsScreen, linking: 'settings/widgets' },
+  Widgets: { screen: WidgetsScreen, linking: 'widgets' },
   WidgetGuide: { screen: WidgetGuideSheet, options: SHEET_OPTIONS },
 };

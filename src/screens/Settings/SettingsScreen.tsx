@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenHeader, ScrollScreen } from '../../components/layout';
 import { ListCard } from '../../components/ui';
+import { WidgetsRow } from '../Widgets/WidgetsRow';
 import { AppearanceRow } from './AppearanceRow';
 import { LanguageRow } from './LanguageRow';
 
@@ -12,6 +13,7 @@ export function SettingsScreen(): ReactElement {
       <ListCard>
         <LanguageRow />
         <AppearanceRow />
+        <WidgetsRow />
       </ListCard>
     </ScrollScreen>
   );

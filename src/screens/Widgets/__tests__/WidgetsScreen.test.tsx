@@ -8,7 +8,7 @@ import {
 import { pressButton, toggleSwitch } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
 
-const path = 'settings/widgets';
+const path = 'widgets';
 const rows = {
   dashboards: [buildDashboard()],
   metrics: [

@@ -1,0 +1,52 @@
+import type { Unsubscribe } from '../platform/Unsubscribe';
+import type { DeviceServices } from '../services/createDeviceServices';
+import { createSnapshotBuilder, type SnapshotBuilder } from './snapshotBuilder';
+
+const REFRESH_DEBOUNCE_MS = 1000;
+
+/** Writes the widgets' snapshot after start-up, and once after each batch of changes. */
+export function startWidgetRefresh(services: DeviceServices): Unsubscribe {
+  const { tracker, localization } = services;
+  const { lifecycle, widgets } = services.platform;
+  let buildSnapshot: SnapshotBuilder | null = null;
+  let isStale = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function refreshIfStale(): Promise<void> {
+    if (!isStale) {
+      return;
+    }
+    isStale = false;
+    try {
+      buildSnapshot ??= createSnapshotBuilder(services);
+      const snapshot = buildSnapshot(tracker.store.getState().trackedMetrics);
+      await widgets.writeSnapshot(JSON.stringify(snapshot));
+    } catch {
+      // Widgets keep their last snapshot. The next change, or leaving the app, retries.
+      isStale = true;
+    }
+  }
+
+  function scheduleRefresh(): void {
+    isStale = true;
+    clearTimeout(timer);
+    if (lifecycle.isForeground()) {
+      timer = setTimeout(refreshIfStale, REFRESH_DEBOUNCE_MS);
+    } else {
+      // The system suspends timers in the background.
+      refreshIfStale();
+    }
+  }
+
+  const stopFunctions = [
+    tracker.store.subscribe(scheduleRefresh),
+    localization.store.subscribe(() => {
+      buildSnapshot = null;
+      scheduleRefresh();
+    }),
+    lifecycle.onBackground(refreshIfStale),
+    () => clearTimeout(timer),
+  ];
+  scheduleRefresh();
+  return () => stopFunctions.forEach(stopListener => stopListener());
+}
