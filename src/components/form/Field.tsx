@@ -5,6 +5,8 @@ import { Text } from '../ui';
 
 export interface FieldProps {
   label: string;
+  /** For a control that explains itself, such as by its icon. Its label is still spoken. */
+  isLabelHidden?: boolean;
   /** Shown below the control while there is no `error`. */
   hint?: string;
   error?: string;
@@ -13,15 +15,18 @@ export interface FieldProps {
 /** A control with its label above, and its error or hint below. */
 export function Field({
   label,
+  isLabelHidden = false,
   hint,
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   return (
     <View style={styles.field}>
-      <Text variant="label" color="textMuted">
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text variant="label" color="textMuted">
+          {label}
+        </Text>
+      )}
       {children}
       {error ? <FieldError message={error} /> : null}
       {hint && !error ? (

@@ -6,18 +6,16 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { View } from 'react-native';
-import { Field } from './Field';
+import { Icon, type IconName } from '../ui';
+import { Field, type FieldProps } from './Field';
 import { TextInput, type TextInputProps } from './TextInput';
 import { useControlStyles } from './useControlStyles';
 
-export interface TextFieldProps<
-  Values extends FieldValues,
-  Output,
-> extends TextInputProps {
+export interface TextFieldProps<Values extends FieldValues, Output>
+  extends TextInputProps, Omit<FieldProps, 'error'> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
-  label: string;
-  hint?: string;
+  icon?: IconName;
   /** A unit, counter or button at the end of the box. */
   accessory?: ReactNode;
 }
@@ -27,7 +25,9 @@ export function TextField<Values extends FieldValues, Output>({
   control,
   name,
   label,
+  isLabelHidden,
   hint,
+  icon,
   accessory,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactElement {
@@ -41,7 +41,12 @@ export function TextField<Values extends FieldValues, Output>({
   }
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      error={fieldState.error?.message}
+    >
       <View
         style={[
           styles.box,
@@ -49,6 +54,7 @@ export function TextField<Values extends FieldValues, Output>({
           fieldState.invalid && styles.invalid,
         ]}
       >
+        {icon && <Icon name={icon} size={15} color="textMuted" />}
         <TextInput
           ref={field.ref}
           aria-label={label}

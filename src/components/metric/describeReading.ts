@@ -10,7 +10,7 @@ import {
 import type { Formatter } from '../../format/createFormatter';
 import type { TrackedMetric } from '../../store/tracker';
 
-const NO_VALUE_TEXT = '–';
+export const NO_VALUE_TEXT = '–';
 
 /** The weekly trend or, when there is none, the change since the previous value. */
 export interface ChangeDescription {
