@@ -10,10 +10,16 @@ import { metricEditorRoutes } from './routes/metricEditorRoutes';
 import { metricRoutes } from './routes/metricRoutes';
 import { reminderRoutes } from './routes/reminderRoutes';
 import { widgetRoutes } from './routes/widgetRoutes';
+import { SplitLayout } from './SplitLayout';
 
 export const RootStack = createNativeStackNavigator({
   initialRouteName: 'Home',
   screenOptions: { headerShown: false },
+  layout: ({ state, children }) => (
+    <SplitLayout focusedRoute={state.routes[state.index]}>
+      {children}
+    </SplitLayout>
+  ),
   screens: {
     ...dashboardRoutes,
     ...metricRoutes,

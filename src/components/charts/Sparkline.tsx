@@ -1,5 +1,5 @@
 import { useId, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, {
   Circle,
   Defs,
@@ -101,21 +101,21 @@ interface SparklineProps {
   height?: number;
 }
 
-/** Decorative, and as wide as its parent. */
+/** Decorative and as wide as its parent. It shrinks below `height` in a full parent. */
 export function Sparkline({
   shape,
   color,
-  height = 40,
+  height: preferredHeight = 40,
 }: SparklineProps): ReactElement {
   const { colors } = useTheme();
-  const [width, setWidth] = useState(0);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const Drawing = shape.type === 'bars' ? BarDrawing : LineDrawing;
   const placeholderY = shape.type === 'bars' ? height - 1 : height / 2;
   return (
     <View
       aria-hidden
-      style={{ height }}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={[styles.container, { height: preferredHeight }]}
+      onLayout={event => setSize(event.nativeEvent.layout)}
     >
       {width > 0 && (
         <Svg width="100%" height={height}>
@@ -144,3 +144,7 @@ export function Sparkline({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flexShrink: 1 },
+});

@@ -1,0 +1,3 @@
+export { DashboardSummary } from './DashboardSummary';
+export { describeTargetCounts } from './describeTargetCounts';
+export { MissingDashboardScreen } from './MissingDashboardScreen';

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Sparkline } from '../../components/charts/Sparkline';
+import { buildSparklineShape } from '../../components/charts/sparklineShape';
+import type { Reading } from '../../components/metric/describeReading';
+import { StatusDot } from '../../components/metric/StatusDot';
+import { ValueText } from '../../components/metric/ValueText';
+import { Card, Text } from '../../components/ui';
+import type { SourceNotice } from '../../sources';
+import type { TrackedMetric } from '../../store/tracker';
+import { resolvePaletteColor, spacing } from '../../theme';
+import { ADD_BUTTON_DIAMETER } from './AddValueButton';
+import { TileFooter } from './TileFooter';
+
+const TILE_PADDING = 14;
+const DIGIT_WIDTH = 15;
+const UNIT_CHARACTER_WIDTH = 9;
+// A longer unit wraps below the value instead of shrinking it.
+const MAX_INLINE_UNIT_LENGTH = 5;
+
+interface TileCardProps {
+  trackedMetric: TrackedMetric;
+  reading: Reading;
+  notice: SourceNotice | null;
+  width: number;
+  height: number;
+  hasAddButton: boolean;
+}
+
+export function TileCard({
+  trackedMetric: { metric, dashboard, dailyValues },
+  reading,
+  notice,
+  width,
+  height,
+  hasAddButton,
+}: TileCardProps): ReactElement {
+  const { name, unit, aggregation } = metric;
+  const buttonWidth = hasAddButton ? ADD_BUTTON_DIAMETER : 0;
+  const unitWidth =
+    unit.length > MAX_INLINE_UNIT_LENGTH
+      ? 0
+      : unit.length * UNIT_CHARACTER_WIDTH;
+  const valueWidth = width - 2 * TILE_PADDING - buttonWidth - unitWidth;
+  return (
+    <Card style={[styles.card, { height }]}>
+      <View style={styles.texts}>
+        <View style={styles.nameRow}>
+          <Text
+            variant="label"
+            color="textMuted"
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {name}
+          </Text>
+          <StatusDot status={reading.rangeStatus} />
+        </View>
+        <View style={{ paddingRight: buttonWidth }}>
+          <ValueText
+            variant="tileValue"
+            valueText={reading.valueText}
+            unit={unit}
+            maxLength={valueWidth / DIGIT_WIDTH}
+          />
+        </View>
+      </View>
+      <Sparkline
+        shape={buildSparklineShape(dailyValues, aggregation)}
+        color={resolvePaletteColor(dashboard.color)}
+        height={46}
+      />
+      <TileFooter reading={reading} notice={notice} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    padding: TILE_PADDING,
+  },
+  texts: { gap: 5 },
+  nameRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    marginRight: -3,
+  },
+  name: { flex: 1 },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChangeBadge } from '../../components/metric/ChangeBadge';
+import type { Reading } from '../../components/metric/describeReading';
+import { Badge, Text } from '../../components/ui';
+import type { SourceNotice } from '../../sources';
+import { spacing } from '../../theme';
+
+interface TileFooterProps {
+  reading: Reading;
+  notice: SourceNotice | null;
+}
+
+function TileChange({
+  reading: { change },
+  notice,
+}: TileFooterProps): ReactElement | null {
+  if (notice) {
+    return <Badge tone={notice.tone} icon={notice.icon} label={notice.label} />;
+  }
+  if (change?.direction) {
+    return <ChangeBadge change={change} />;
+  }
+  // `+50 since Jan 2` leaves no room for a badge's padding.
+  return (
+    change && (
+      <Text variant="caption" weight="medium">
+        {change.text}
+      </Text>
+    )
+  );
+}
+
+export function TileFooter({ reading, notice }: TileFooterProps): ReactElement {
+  return (
+    <View style={styles.footer}>
+      <TileChange reading={reading} notice={notice} />
+      <Text variant="caption" color="textMuted">
+        {reading.dayText}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+    minHeight: spacing.xxl,
+  },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, Text } from '../../components/ui';
+import { useHomeNavigation } from '../../navigation/useHomeNavigation';
+import { useFormatter } from '../../store/hooks';
+import { spacing } from '../../theme';
+
+export function HomeHeader(): ReactElement {
+  const { t, currentDate, formatDate } = useFormatter();
+  const { openScreen } = useHomeNavigation();
+  return (
+    <View style={styles.header}>
+      <View style={styles.texts}>
+        <Text variant="caption" color="textMuted">
+          {formatDate(currentDate, 'full')}
+        </Text>
+        <Text
+          variant="title"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {t('dashboards.title')}
+        </Text>
+      </View>
+      <IconButton
+        icon="plus"
+        label={t('dashboards.newDashboard')}
+        onPress={() => openScreen('DashboardEditor')}
+      />
+      <IconButton
+        icon="gear"
+        label={t('settings.title')}
+        onPress={() => openScreen('Settings')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.xs,
+  },
+  texts: { flex: 1 },
+});
