@@ -3,6 +3,10 @@ import {
   startAccountServices,
   type AccountServices,
 } from '../account/createAccountServices';
+import {
+  createConnections,
+  type Connections,
+} from '../connections/createConnections';
 import type { Platform } from '../platform/Platform';
 import type { Unsubscribe } from '../platform/Unsubscribe';
 import { startWidgetRefresh } from '../widgets/startWidgetRefresh';
@@ -12,13 +16,19 @@ import {
 } from './createDeviceServices';
 
 /** One app instance's state and logic, without its UI. */
-export interface Services extends DeviceServices, AccountServices {}
+export interface Services extends DeviceServices, AccountServices {
+  connections: Connections;
+}
 
 /** Reads storage and starts nothing, so it is safe to call during rendering. */
 export function createServices(platform: Platform): Services {
   const device = createDeviceServices(platform);
   const account = createAccountServices(device);
-  return { ...device, ...account };
+  const base = { ...device, ...account };
+  return {
+    ...base,
+    connections: createConnections(base),
+  };
 }
 
 /** Starts every timer and listener, and returns the function that stops them. */
@@ -29,6 +39,7 @@ export function startServices(services: Services): Unsubscribe {
     services.calendar.start(),
     startWidgetRefresh(services),
     startAccountServices(services),
+    services.connections.start(),
   ];
   return () => stopFunctions.forEach(stopService => stopService());
 }

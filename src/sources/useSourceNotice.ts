@@ -1,6 +1,8 @@
 import type { Metric } from '@rangeline/core';
+import { useServiceNotice } from '../connections/useServiceNotice';
 import type { SourceNotice } from './Source';
 
-export function useSourceNotice(_metric: Metric): SourceNotice | null {
-  return null;
+/** Null for a manual metric, and for a linked one whose values are current. */
+export function useSourceNotice(metric: Metric): SourceNotice | null {
+  return useServiceNotice(metric);
 }

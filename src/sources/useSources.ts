@@ -1,8 +1,9 @@
+import { useServiceSources } from '../connections/useServiceSources';
 import type { Source } from './Source';
 
 /** Every known source of both kinds, also those that cannot be linked now. */
 export function useSources(): Source[] {
-  return [];
+  return useServiceSources();
 }
 
 export function useSource(

@@ -11,9 +11,15 @@ const VISIBLE_WITH_ACTION_MS = 7000;
 // Clears a screen's footer button.
 const FOOTER_CLEARANCE = sizes.control + spacing.xxxl;
 
+const TONE_ICONS = {
+  success: 'circle-check',
+  danger: 'circle-exclamation',
+  textMuted: 'circle-info',
+} as const;
+
 interface ToastContent {
   message: string;
-  tone?: 'success' | 'danger';
+  tone?: keyof typeof TONE_ICONS;
   action?: { label: string; onPress: () => void };
 }
 
@@ -42,10 +48,7 @@ function ToastMessage({
 
   return (
     <View style={styles.toast}>
-      <Icon
-        name={tone === 'success' ? 'circle-check' : 'circle-exclamation'}
-        color={tone}
-      />
+      <Icon name={TONE_ICONS[tone]} color={tone} />
       <Text variant="label" role="alert" style={styles.message}>
         {message}
       </Text>

@@ -1,6 +1,7 @@
 import type { Translations } from '../en';
 import { account } from './account';
 import { assistant } from './assistant';
+import { authorization } from './authorization';
 import { backup } from './backup';
 import { common } from './common';
 import { connections } from './connections';
@@ -25,6 +26,7 @@ import { widgets } from './widgets';
 export const de: Translations = {
   account,
   assistant,
+  authorization,
   backup,
   common,
   connections,

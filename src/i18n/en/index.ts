@@ -1,5 +1,6 @@
 import { account } from './account';
 import { assistant } from './assistant';
+import { authorization } from './authorization';
 import { backup } from './backup';
 import { common } from './common';
 import { connections } from './connections';
@@ -24,6 +25,7 @@ import { widgets } from './widgets';
 export const en = {
   account,
   assistant,
+  authorization,
   backup,
   common,
   connections,

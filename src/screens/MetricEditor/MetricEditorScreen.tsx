@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { MetricRemovedScreen } from '../../components/metric/MetricRemoved';
 import { isLinkedTo, useSource, useSources, type Source } from '../../sources';
 import { useTrackedMetric, useTrackerState } from '../../store/hooks';
 import { MetricEditorForm } from './MetricEditorForm';
@@ -30,6 +31,9 @@ export function MetricEditorScreen({
   const initialSource = useSource(sourceRef);
   const suggestedDashboardId = useSuggestedDashboardId(initialSource);
 
+  if (metricId && !trackedMetric) {
+    return <MetricRemovedScreen />;
+  }
   return (
     <MetricEditorForm
       key={metricId}

@@ -1,3 +1,4 @@
+import { getCompatibleUnits } from '@rangeline/core';
 import { getLinkUnit } from '../../sources/linkUnit';
 import { isLinkedTo, type Source } from '../../sources/Source';
 import type { EditableMetric, MetricFormValues } from './metricForm';
@@ -10,13 +11,24 @@ interface LinkContext {
   usesMetricSystem: boolean;
 }
 
+/** False also for a link whose unit `source` does not convert to, which needs a new unit. */
+export function hasValidLink(
+  metric: Pick<EditableMetric, 'source' | 'sourceRef' | 'unit'>,
+  source: Source,
+): boolean {
+  return (
+    isLinkedTo(metric, source) &&
+    getCompatibleUnits(source.unit).includes(metric.unit)
+  );
+}
+
 /** Returns `values` linked to `source`. A new metric also takes the source's settings. */
 export function applySource(
   values: MetricFormValues,
   source: Source,
   { storedMetric, previousSource, usesMetricSystem }: LinkContext,
 ): MetricFormValues {
-  const isStoredLink = storedMetric && isLinkedTo(storedMetric, source);
+  const isStoredLink = storedMetric && hasValidLink(storedMetric, source);
   const linkedValues = {
     ...values,
     source: source.kind,

@@ -27,7 +27,9 @@ export function useEditorActions(editor: MetricEditor): EditorActions {
   // After linking, the user watches the imported history fill the chart.
   function exitAfterSave(metricId: string): void {
     if (editor.isNewLink && !isAboveDetail()) {
-      navigation.dispatch(StackActions.replace('MetricDetail', { metricId }));
+      navigation.dispatch(
+        StackActions.replace('MetricDetail', { metricId, period: '1Y' }),
+      );
     } else {
       navigation.goBack();
     }

@@ -1,10 +1,10 @@
 import { getImportStartDate, type LocalDate } from '@rangeline/core';
 import { useMemo, useState } from 'react';
 import { useZodForm } from '../../components/form';
-import { isLinkedTo, useSource, type Source } from '../../sources';
+import { useSource, type Source } from '../../sources';
 import { useFormatter, useLocaleSettings } from '../../store/hooks';
 import { METRIC_DEFAULTS, type TrackedMetric } from '../../store/tracker';
-import { applySource } from './applySource';
+import { applySource, hasValidLink } from './applySource';
 import {
   convertToFormValues,
   createMetricFormSchema,
@@ -60,7 +60,8 @@ export function useMetricEditor({
   );
   const values = form.watch();
   const source = useSource(values.sourceRef);
-  const isNewLink = source !== undefined && !isLinkedTo(initialValues, source);
+  const isNewLink =
+    source !== undefined && !hasValidLink(initialValues, source);
 
   function getStartDate(): LocalDate | null {
     if (isNewLink) {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenHeader, ScrollScreen } from '../../components/layout';
 import { ListCard } from '../../components/ui';
+import { ConnectionsRow } from '../Connections/ConnectionsRow';
 import { WidgetsRow } from '../Widgets/WidgetsRow';
 import { AppearanceRow } from './AppearanceRow';
 import { LanguageRow } from './LanguageRow';
@@ -10,6 +11,9 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <ScrollScreen header={<ScreenHeader title={t('settings.title')} />}>
+      <ListCard>
+        <ConnectionsRow />
+      </ListCard>
       <ListCard>
         <LanguageRow />
         <AppearanceRow />

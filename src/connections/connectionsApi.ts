@@ -1,0 +1,89 @@
+import {
+  connectionRunListResponseSchema,
+  connectionSchema,
+  providerListResponseSchema,
+  startAuthorizationResponseSchema,
+  type Connection,
+  type ConnectionRun,
+  type Provider,
+  type StartAuthorizationResponse,
+} from '@rangeline/core';
+import type { ApiClient } from '../api/ApiClient';
+import { getErrorCode } from '../api/ApiError';
+
+export type RequestFailure = 'offline' | 'failed';
+
+export function classifyFailure(error: unknown): RequestFailure {
+  return getErrorCode(error) === 'offline' ? 'offline' : 'failed';
+}
+
+export async function fetchProviders(api: ApiClient): Promise<Provider[]> {
+  const { providers } = await api.requestJson(
+    { method: 'GET', url: '/connections' },
+    providerListResponseSchema,
+  );
+  return providers;
+}
+
+export async function fetchRuns(
+  api: ApiClient,
+  connectionId: string,
+): Promise<ConnectionRun[]> {
+  const { runs } = await api.requestJson(
+    { method: 'GET', url: `/connections/${connectionId}/runs` },
+    connectionRunListResponseSchema,
+  );
+  return runs;
+}
+
+export function startAuthorization(
+  api: ApiClient,
+  providerId: string,
+): Promise<StartAuthorizationResponse> {
+  return api.requestJson(
+    { method: 'POST', url: `/connections/${providerId}/start` },
+    startAuthorizationResponseSchema,
+  );
+}
+
+export function sendCallbackUrl(
+  api: ApiClient,
+  providerId: string,
+  callbackUrl: string,
+): Promise<Connection> {
+  return api.requestJson(
+    {
+      method: 'POST',
+      url: `/connections/${providerId}/complete`,
+      data: { callbackUrl },
+    },
+    connectionSchema,
+  );
+}
+
+export function requestRun(
+  api: ApiClient,
+  connectionId: string,
+): Promise<Connection> {
+  return api.requestJson(
+    { method: 'POST', url: `/connections/${connectionId}/sync` },
+    connectionSchema,
+  );
+}
+
+export async function deleteConnection(
+  api: ApiClient,
+  connectionId: string,
+): Promise<void> {
+  try {
+    await api.sendRequest({
+      method: 'DELETE',
+      url: `/connections/${connectionId}`,
+    });
+  } catch (error) {
+    // Another device may have disconnected first.
+    if (getErrorCode(error) !== 'connection_not_found') {
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,50 @@
+import type { Provider } from '@rangeline/core';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import {
+  AccountBanners,
+  ConnectButton,
+  MissingProvider,
+} from '../../components/connection';
+import { ScreenHeader, ScrollScreen } from '../../components/layout';
+import { useProvider } from '../../connections/hooks';
+import { useServices } from '../../services/ServicesContext';
+import { useRefreshControl } from '../../sync/useRefreshControl';
+import { RecentActivity } from './RecentActivity';
+import { StatusCard } from './StatusCard';
+import { StreamList } from './StreamList';
+
+type ConnectionScreenProps = StaticScreenProps<{ providerId: string }>;
+
+function ProviderDetails({ provider }: { provider: Provider }): ReactElement {
+  const { connection } = provider;
+  return (
+    <>
+      <AccountBanners />
+      <StatusCard provider={provider} />
+      <StreamList provider={provider} />
+      {connection && (
+        <RecentActivity key={connection.id} connection={connection} />
+      )}
+    </>
+  );
+}
+
+export function ConnectionScreen({
+  route,
+}: ConnectionScreenProps): ReactElement {
+  const { refreshProviders } = useServices().connections;
+  const refreshControl = useRefreshControl(refreshProviders);
+  const provider = useProvider(route.params.providerId);
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title={provider?.name} />}
+      footer={
+        provider?.connection === null && <ConnectButton provider={provider} />
+      }
+      refreshControl={refreshControl}
+    >
+      {provider ? <ProviderDetails provider={provider} /> : <MissingProvider />}
+    </ScrollScreen>
+  );
+}

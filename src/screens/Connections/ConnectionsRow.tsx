@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, ListRow } from '../../components/ui';
+import { useProviders } from '../../connections/hooks';
+
+export function ConnectionsRow(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const connections = (useProviders() ?? []).flatMap(
+    provider => provider.connection ?? [],
+  );
+  const hasProblem = connections.some(({ status }) => status !== 'active');
+  const hasCount = connections.length > 0 && !hasProblem;
+  return (
+    <ListRow
+      title={t('connections.title')}
+      icon="link"
+      iconColor="teal"
+      detail={hasCount ? String(connections.length) : undefined}
+      accessory={
+        hasProblem && (
+          <Badge label={t('connections.states.error.badge')} tone="warning" />
+        )
+      }
+      onPress={() => navigation.navigate('Connections')}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccessLevel } from '../../account/hooks';
+import { ProviderListFallback } from '../../components/connection';
+import { ScreenHeader, ScrollScreen } from '../../components/layout';
+import { IconButton } from '../../components/ui';
+import { useProviders } from '../../connections/hooks';
+import { useServices } from '../../services/ServicesContext';
+import { useRefreshControl } from '../../sync/useRefreshControl';
+import { ProviderList } from './ProviderList';
+
+export function ConnectionsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { refreshProviders } = useServices().connections;
+  const refreshControl = useRefreshControl(refreshProviders);
+  const providers = useProviders();
+  const isExpired = useAccessLevel() === 'expired';
+  const [isEditing, setIsEditing] = useState(false);
+  const canEdit = !isExpired && providers?.some(({ connection }) => connection);
+
+  useEffect(() => {
+    refreshProviders();
+  }, [refreshProviders]);
+
+  const editButton = (
+    <IconButton
+      icon={isEditing ? 'check' : 'pen'}
+      label={t(isEditing ? 'common.done' : 'connections.edit')}
+      onPress={() => setIsEditing(!isEditing)}
+    />
+  );
+  return (
+    <ScrollScreen
+      header={
+        <ScreenHeader
+          title={t('connections.title')}
+          action={canEdit && editButton}
+        />
+      }
+      refreshControl={refreshControl}
+    >
+      {providers ? (
+        <ProviderList
+          providers={providers}
+          canDisconnect={isEditing || isExpired}
+        />
+      ) : (
+        <ProviderListFallback />
+      )}
+    </ScrollScreen>
+  );
+}
