@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
 import pg from 'pg';
+import { readEnvironment } from '../../server/src/config';
 
 const DEFAULT_DATABASE_URL =
   'postgres://postgres:postgres@localhost:5432/rangeline';
@@ -22,10 +22,7 @@ export interface TemporaryDatabase {
 
 /** Reads `DATABASE_URL` from the environment or `.env`. */
 export function getDatabaseUrl(): string {
-  if (existsSync('.env')) {
-    process.loadEnvFile();
-  }
-  return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  return readEnvironment().DATABASE_URL || DEFAULT_DATABASE_URL;
 }
 
 function parseDatabaseUrl(databaseUrl: string): URL {

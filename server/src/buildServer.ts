@@ -12,6 +12,7 @@ import { registerAuthRoutes } from './auth/routes';
 import { registerConnectionRoutes } from './connections';
 import type { ServerDependencies } from './dependencies';
 import type { App } from './http/App';
+import { registerConnectionDraining } from './http/connectionDraining';
 import { BODY_LIMIT_BYTES, registerErrorHandling } from './http/errorHandling';
 import { registerHealthRoute } from './http/healthRoute';
 import { createHttpError } from './http/HttpError';
@@ -34,6 +35,7 @@ export async function buildServer(
   app.setSerializerCompiler(serializerCompiler);
   app.decorateRequest('session');
   registerErrorHandling(app);
+  registerConnectionDraining(app);
   await app.register(helmet);
   await app.register(compress, {
     encodings: ['gzip'],

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { z } from 'zod';
 
 export type Environment = Record<string, string | undefined>;
@@ -57,6 +58,16 @@ export function parseEnvironment<Schema extends z.ZodType>(
       : `${name} is not set`;
   });
   throw new Error(`Invalid configuration: ${problems.join('; ')}`);
+}
+
+/** Adds the variables of the repository's `.env` file, unless they are already set. */
+export function readEnvironment(): Environment {
+  // This module and its bundle in server/dist are equally deep.
+  const envFilePath = `${import.meta.dirname}/../../.env`;
+  if (existsSync(envFilePath)) {
+    process.loadEnvFile(envFilePath);
+  }
+  return process.env;
 }
 
 export function loadConfig(env: Environment): Config {

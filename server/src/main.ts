@@ -5,7 +5,7 @@ import { openProductionDependencies } from './productionDependencies';
 import { runProcess } from './runProcess';
 
 await runProcess(async () => {
-  const dependencies = await openProductionDependencies(process.env);
+  const dependencies = await openProductionDependencies();
   const { HOST, PORT, RUN_WORKERS } = dependencies.config;
   const app = await buildServer(dependencies);
   const stopWorkers = RUN_WORKERS ? await startWorkers(dependencies) : null;

@@ -1,14 +1,13 @@
 import { systemClock } from './clock';
-import { loadConfig, type Environment } from './config';
+import { loadConfig, readEnvironment } from './config';
 import { loadConnectionSettings } from './connections';
 import type { ServerDependencies } from './dependencies';
 import { createLogger } from './logger';
 import { openDependencies } from './openDependencies';
 import { loadReceiptVerifiers } from './subscription/loadReceiptVerifiers';
 
-export async function openProductionDependencies(
-  env: Environment,
-): Promise<ServerDependencies> {
+export async function openProductionDependencies(): Promise<ServerDependencies> {
+  const env = readEnvironment();
   const config = loadConfig(env);
   const logger = createLogger(config.LOG_LEVEL);
   const receiptVerifiers = loadReceiptVerifiers(env, systemClock);

@@ -4,7 +4,7 @@ import { openProductionDependencies } from './productionDependencies';
 import { runProcess } from './runProcess';
 
 await runProcess(async () => {
-  const dependencies = await openProductionDependencies(process.env);
+  const dependencies = await openProductionDependencies();
   const stopWorkers = await startWorkers(dependencies);
   dependencies.logger.info('Worker started');
   return async () => {

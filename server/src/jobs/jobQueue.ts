@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
+import type { ServerDependencies } from '../dependencies';
 
 const POOL_SIZE = 4;
 // Maintenance is what releases the jobs of a crashed worker.
@@ -18,4 +20,17 @@ export async function startJobQueue(
     logger.error({ err: error }, 'Job queue failed'),
   );
   return jobQueue.start();
+}
+
+/** Takes a lock, because pg-boss deadlocks when two processes create queues at once. */
+export function createQueue(
+  { database, jobQueue }: ServerDependencies,
+  queue: PgBoss.Queue,
+): Promise<void> {
+  return database.transaction().execute(async transaction => {
+    await sql`select pg_advisory_xact_lock(hashtext('create-queue'))`.execute(
+      transaction,
+    );
+    await jobQueue.createQueue(queue.name, queue);
+  });
 }

@@ -3,6 +3,7 @@ import { deleteExpiredSignInCodes } from '../auth/signInCodes';
 import { startImportWorkers } from '../connections';
 import type { ServerDependencies } from '../dependencies';
 import { refreshDuePurchases } from '../subscription/refreshPurchases';
+import { createQueue } from './jobQueue';
 
 async function deleteExpiredCredentials({
   database,
@@ -28,7 +29,7 @@ export async function startWorkers(
   const { jobQueue, logger } = dependencies;
   for (const { name, cron, run } of SCHEDULED_JOBS) {
     // `short` keeps one waiting job, so that runs do not pile up while no worker is running.
-    await jobQueue.createQueue(name, { name, policy: 'short' });
+    await createQueue(dependencies, { name, policy: 'short' });
     await jobQueue.schedule(name, cron);
     await jobQueue.work(name, () =>
       run(dependencies).catch(error =>

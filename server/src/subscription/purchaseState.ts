@@ -36,6 +36,10 @@ function getNextCheckTime(
   if (expiresAt > now) {
     return min([expiresAt, dailyCheckTime]);
   }
+  if (isActive) {
+    // The period has ended, and the store is still processing the renewal.
+    return addHours(now, 1);
+  }
   return addHours(expiresAt, RECOVERY_HOURS) > now ? dailyCheckTime : null;
 }
 

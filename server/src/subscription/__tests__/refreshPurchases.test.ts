@@ -46,6 +46,16 @@ it('notices a renewal at expiry, between two daily checks', async () => {
   });
 });
 
+it('asks hourly while the store is processing a renewal', async () => {
+  setStoreState({ isActive: true, expiresAt: new Date(EXPIRES_AT) });
+  await refreshAt(EXPIRES_AT);
+  setStoreState({ expiresAt: new Date('2026-08-15T12:00:00.000Z') });
+
+  const { expiresAt } = await refreshAt('2026-07-15T13:00:00.000Z');
+
+  expect(expiresAt).toBe('2026-08-15T12:00:00.000Z');
+});
+
 it('notices a refund within a day', async () => {
   setStoreState({ isActive: false });
 
