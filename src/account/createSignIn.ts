@@ -12,6 +12,7 @@ export interface SignIn {
   verifyCode(email: string, code: string): Promise<SignInResponse>;
   /** Signs in, and queues the device's data for upload. */
   completeSignIn(credentials: SignInResponse): Promise<void>;
+  /** Does nothing after `completeSignIn`. */
   cancelSignIn(credentials: SignInResponse): void;
   /** Keeps the device's data, and also works offline. */
   signOut(): Promise<void>;
@@ -64,7 +65,11 @@ export function createSignIn({
       await session.beginSession(credentials);
       await subscription.refreshSubscription();
     },
-    cancelSignIn: ({ token }) => revokeToken(token),
+    cancelSignIn({ token }) {
+      if (!session.store.getState().account) {
+        revokeToken(token);
+      }
+    },
     async signOut() {
       const token = await session.getToken();
       await session.endSession();

@@ -22,11 +22,16 @@ const rowKeysSchema = z.object({
 export interface RowKeySet {
   getSize(): number;
   hasId(id: string): boolean;
-  listSegments(): RowKeys[];
+  /** Returns at most `limit` ids, parents first. */
+  listKeys(isIncluded: (id: string) => boolean, limit: number): RowKeys[];
   hasUnreadableSegment(): boolean;
   addKeys(keys: RowKeys): void;
   removeIds(ids: Set<string>): void;
   clearKeys(): void;
+}
+
+function compareParentsFirst(left: RowKeys, right: RowKeys): number {
+  return TABLE_NAMES.indexOf(left.table) - TABLE_NAMES.indexOf(right.table);
 }
 
 export function createRowKeySet(storage: JsonStorage): RowKeySet {
@@ -77,7 +82,21 @@ export function createRowKeySet(storage: JsonStorage): RowKeySet {
   return {
     getSize: () => segmentIndexesById.size,
     hasId: id => segmentIndexesById.has(id),
-    listSegments: () => [...segmentsByIndex.values()],
+    listKeys(isIncluded, limit) {
+      const keys: RowKeys[] = [];
+      let remainingCount = limit;
+      for (const segment of [...segmentsByIndex.values()].sort(
+        compareParentsFirst,
+      )) {
+        const ids = segment.ids.filter(isIncluded).slice(0, remainingCount);
+        keys.push({ ...segment, ids });
+        remainingCount -= ids.length;
+        if (remainingCount === 0) {
+          break;
+        }
+      }
+      return keys;
+    },
     hasUnreadableSegment: () => hasUnreadableSegment,
     addKeys(keys) {
       const newIds = [...new Set(keys.ids)].filter(

@@ -1,4 +1,4 @@
-import { MAX_PUSH_ROW_COUNT, TABLE_NAMES } from '@rangeline/core';
+import { MAX_PUSH_ROW_COUNT } from '@rangeline/core';
 import { z } from 'zod';
 import { createEmitter } from '../platform/createEmitter';
 import type { Unsubscribe } from '../platform/Unsubscribe';
@@ -20,7 +20,7 @@ export interface QueueCounts {
 export interface SyncQueue extends ChangeQueue {
   getCounts(): QueueCounts;
   isQueued(id: string): boolean;
-  listRejectedKeys(): RowKeys[];
+  listRejectedKeys(limit: number): RowKeys[];
   /** Whether some queue records were unreadable, so that any row may be unsent. */
   hasLostRecords(): boolean;
   /** Returns the keys of the next push, parents first. */
@@ -33,17 +33,6 @@ export interface SyncQueue extends ChangeQueue {
   openQueue(): void;
   closeQueue(): void;
   onEnqueue(listener: () => void): Unsubscribe;
-}
-
-function filterKeys(
-  keys: RowKeys,
-  isIncluded: (id: string) => boolean,
-): RowKeys {
-  return { ...keys, ids: keys.ids.filter(isIncluded) };
-}
-
-function compareParentsFirst(left: RowKeys, right: RowKeys): number {
-  return TABLE_NAMES.indexOf(left.table) - TABLE_NAMES.indexOf(right.table);
 }
 
 export function createSyncQueue(storage: JsonStorage): SyncQueue {
@@ -87,10 +76,8 @@ export function createSyncQueue(storage: JsonStorage): SyncQueue {
       rejectedCount: rejectedIds.size,
     }),
     isQueued: keySet.hasId,
-    listRejectedKeys: () =>
-      keySet
-        .listSegments()
-        .map(keys => filterKeys(keys, id => rejectedIds.has(id))),
+    listRejectedKeys: limit =>
+      keySet.listKeys(id => rejectedIds.has(id), limit),
     hasLostRecords: keySet.hasUnreadableSegment,
     enqueueRows(rows) {
       if (!isOpen) {
@@ -104,18 +91,10 @@ export function createSyncQueue(storage: JsonStorage): SyncQueue {
       enqueueEvents.emit();
     },
     beginBatch() {
-      const batch: RowKeys[] = [];
-      let capacity = MAX_PUSH_ROW_COUNT;
-      for (const segment of keySet.listSegments().sort(compareParentsFirst)) {
-        const ids = segment.ids
-          .filter(id => !rejectedIds.has(id))
-          .slice(0, capacity);
-        batch.push({ ...segment, ids });
-        capacity -= ids.length;
-        if (capacity === 0) {
-          break;
-        }
-      }
+      const batch = keySet.listKeys(
+        id => !rejectedIds.has(id),
+        MAX_PUSH_ROW_COUNT,
+      );
       unchangedBatchIds = new Set(batch.flatMap(keys => keys.ids));
       return batch;
     },

@@ -1,29 +1,20 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { showToast } from '../components/overlay';
-import { useServices } from '../services/ServicesContext';
 import { useTheme } from '../theme';
+import { useManualSync } from './useManualSync';
 
 /** Pull to refresh: fetches new values from every source, and runs `refreshScreen` meanwhile. */
 export function useRefreshControl(
   refreshScreen?: () => Promise<unknown>,
 ): ReactElement<RefreshControlProps> {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const { sync, subscription } = useServices();
+  const syncManually = useManualSync();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshData(): Promise<void> {
     setIsRefreshing(true);
-    const [outcome] = await Promise.all([
-      sync.syncNow(),
-      subscription.refreshSubscription(),
-      refreshScreen?.(),
-    ]).finally(() => setIsRefreshing(false));
-    if (outcome === 'offline' || outcome === 'failed') {
-      showToast({ tone: 'danger', message: t(`sync.notice.${outcome}`) });
-    }
+    await Promise.allSettled([syncManually(), refreshScreen?.()]);
+    setIsRefreshing(false);
   }
 
   return (

@@ -6,7 +6,8 @@ export const sync: Translations['sync'] = {
   badge: {
     off: 'Aus',
     signedOut: 'Abgemeldet',
-    expired: 'Angehalten',
+    expired: 'Abgelaufen',
+    confirming: 'Startet',
     offline: 'Offline',
     pending: '{{number}} ausstehend',
     rejected: '{{number}} abgelehnt',
@@ -37,7 +38,6 @@ export const sync: Translations['sync'] = {
       'Deine Änderungen sind auf diesem Gerät sicher. Rangeline versucht es von selbst erneut.',
   },
   lastSync: 'Zuletzt synchronisiert {{timeAgo}}',
-  neverSynced: 'Noch nicht synchronisiert',
   progress: {
     upload: '{{completed}} von {{total}} hochgeladen',
     download: '{{completed}} von {{total}} geladen',
@@ -54,7 +54,7 @@ export const sync: Translations['sync'] = {
       'Diese Änderungen wurden abgelehnt und sind nur auf diesem Gerät. Bearbeite sie oder synchronisiere erneut.',
     more: 'Und {{number}} weitere',
     dashboard: 'Dashboard',
-    metric: 'Messgröße',
+    metric: 'Kennzahl',
     milestone: 'Meilenstein · {{value}}',
     entry: 'Wert · {{value}} · {{day}}',
     deleted: '{{description}} · gelöscht',

@@ -4,7 +4,8 @@ export const sync = {
   badge: {
     off: 'Off',
     signedOut: 'Signed out',
-    expired: 'Stopped',
+    expired: 'Expired',
+    confirming: 'Starting',
     offline: 'Offline',
     pending: 'Pending {{number}}',
     rejected: 'Not synced {{number}}',
@@ -34,7 +35,6 @@ export const sync = {
       'Your changes are safe on this device. Rangeline tries again by itself.',
   },
   lastSync: 'Last synced {{timeAgo}}',
-  neverSynced: 'Not synced yet',
   progress: {
     upload: 'Uploading {{completed}} of {{total}}',
     download: 'Downloading {{completed}} of {{total}}',

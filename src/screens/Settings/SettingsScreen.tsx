@@ -4,6 +4,7 @@ import { ScreenHeader, ScrollScreen } from '../../components/layout';
 import { ListCard } from '../../components/ui';
 import { ConnectionsRow } from '../Connections/ConnectionsRow';
 import { WidgetsRow } from '../Widgets/WidgetsRow';
+import { AccountCard } from '../Account/AccountCard';
 import { AppearanceRow } from './AppearanceRow';
 import { LanguageRow } from './LanguageRow';
 
@@ -11,6 +12,7 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <ScrollScreen header={<ScreenHeader title={t('settings.title')} />}>
+      <AccountCard />
       <ListCard>
         <ConnectionsRow />
       </ListCard>

@@ -1,0 +1,131 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAccountState } from '../../account/hooks';
+import { ScrollScreen } from '../../components/layout';
+import {
+  Banner,
+  Button,
+  IconButton,
+  ListCard,
+  ListRow,
+  Text,
+} from '../../components/ui';
+import { spacing } from '../../theme';
+import { LegalLinks } from '../Legal/LegalLinks';
+import { PaywallHero } from './PaywallHero';
+import { PriceCard } from './PriceCard';
+import { useProduct } from './useProduct';
+import type { PurchaseActions } from './usePurchaseActions';
+
+const BENEFITS = [
+  { name: 'connections', icon: 'link', color: 'teal' },
+  { name: 'sync', icon: 'cloud', color: 'blue' },
+  { name: 'assistants', icon: 'wand-magic-sparkles', color: 'purple' },
+] as const;
+
+export function Paywall({
+  runningAction,
+  notice,
+  purchaseSubscription,
+  restorePurchase,
+}: PurchaseActions): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { account } = useAccountState();
+  const { product, loadProduct } = useProduct();
+
+  const header = (
+    <View style={styles.header}>
+      <IconButton
+        icon="xmark"
+        label={t('common.close')}
+        onPress={navigation.goBack}
+      />
+    </View>
+  );
+
+  // The buttons scroll with the price, so that a small screen never shows them without it.
+  return (
+    <ScrollScreen header={header}>
+      <View style={styles.content}>
+        <PaywallHero />
+        <ListCard>
+          {BENEFITS.map(({ name, icon, color }) => (
+            <ListRow
+              key={name}
+              icon={icon}
+              iconColor={color}
+              title={t(`paywall.benefits.${name}.title`)}
+              subtitle={t(`paywall.benefits.${name}.subtitle`)}
+            />
+          ))}
+        </ListCard>
+        <PriceCard product={product} />
+        {notice && <Banner {...notice} />}
+        {product === 'unavailable' && !notice && (
+          <Banner
+            tone="danger"
+            message={t('paywall.notice.storeUnavailable')}
+          />
+        )}
+        <View style={styles.actions}>
+          {product === 'unavailable' ? (
+            <Button label={t('common.tryAgain')} onPress={loadProduct} />
+          ) : (
+            <Button
+              label={t('paywall.subscribe')}
+              isLoading={runningAction === 'purchase'}
+              isDisabled={product === 'loading' || runningAction === 'restore'}
+              onPress={purchaseSubscription}
+            />
+          )}
+          <View style={styles.links}>
+            <Button
+              variant="link"
+              label={t('paywall.restore')}
+              isLoading={runningAction === 'restore'}
+              isDisabled={runningAction === 'purchase'}
+              onPress={restorePurchase}
+            />
+            {!account && (
+              <Button
+                variant="link"
+                label={t('account.signIn')}
+                onPress={() => navigation.navigate('SignIn')}
+              />
+            )}
+          </View>
+          <Text variant="caption" color="textMuted" align="center">
+            {t('paywall.renewalTerms')}
+          </Text>
+          <LegalLinks />
+        </View>
+      </View>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    alignItems: 'flex-end',
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
+  content: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    gap: spacing.md,
+    width: '100%',
+    maxWidth: 460,
+  },
+  actions: { marginTop: 'auto', marginBottom: -spacing.lg },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xxl,
+    marginVertical: spacing.xs,
+  },
+});
