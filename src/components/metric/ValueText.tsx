@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, typography, type TextVariant } from '../../theme';
 import { Text } from '../ui';
 
-type ValueVariant = 'display' | 'tileValue' | 'body';
+type ValueVariant = 'display' | 'tileValue' | 'heading' | 'body';
 
 const UNIT_VARIANTS: Record<ValueVariant, TextVariant> = {
   display: 'heading',
   tileValue: 'label',
+  heading: 'label',
   body: 'caption',
 };
 
