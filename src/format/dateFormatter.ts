@@ -2,13 +2,13 @@ import {
   countDaysBetween,
   createEntryTime,
   getLocalDateTime,
+  memoizeByKey,
   type LocalDate,
   type LocalDateTime,
   type Timestamp,
 } from '@rangeline/core';
 import type { TFunction } from 'i18next';
 import type { LocaleSettings } from '../platform/locale/DeviceLocale';
-import { memoizeByKey } from './memoizeByKey';
 
 const DATE_STYLES = {
   /** Jan 9 */

@@ -1,12 +1,12 @@
 import {
   MAX_DECIMALS,
   parseNumberInput,
+  memoizeByKey,
   type Metric,
   type TargetRange,
 } from '@rangeline/core';
 import type { TFunction } from 'i18next';
 import type { LocaleSettings } from '../platform/locale/DeviceLocale';
-import { memoizeByKey } from './memoizeByKey';
 
 const MINUS_SIGN = '\u2212';
 

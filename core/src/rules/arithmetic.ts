@@ -1,6 +1,8 @@
 /** Rounds to four decimals, which removes floating-point noise. Never returns -0. */
 export function roundValue(value: number): number {
-  return Number(value.toFixed(4)) || 0;
+  const scaledValue = Math.round(value * 1e4);
+  // A value too large to scale exactly has no fifth decimal to remove.
+  return Number.isSafeInteger(scaledValue) ? scaledValue / 1e4 || 0 : value;
 }
 
 export function calculateSum(values: readonly number[]): number {

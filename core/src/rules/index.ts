@@ -6,6 +6,7 @@ export * from './grouping';
 export * from './imports';
 export * from './insights';
 export * from './localDate';
+export * from './memoizeByKey';
 export * from './milestone';
 export * from './numberInput';
 export * from './ordering';

@@ -1,10 +1,16 @@
 import type { LocalDate } from '../schemas/fields';
+import { memoizeByKey } from './memoizeByKey';
 
 // Calendar arithmetic runs in UTC, where every day has 24 hours.
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
+// Memoized, because formatting dominates the cost of aggregating entries.
+const formatEpochDay = memoizeByKey((epochDay: number) =>
+  new Date(epochDay * DAY_MS).toISOString().slice(0, 10),
+);
+
 export function formatUtcDate(epochMs: number): LocalDate {
-  return new Date(epochMs).toISOString().slice(0, 10);
+  return formatEpochDay(Math.floor(epochMs / DAY_MS));
 }
 
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {

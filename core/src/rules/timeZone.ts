@@ -1,6 +1,7 @@
 import type { LocalDate } from '../schemas/fields';
 import { getEntryDate, getWallClockMs, type EntryTime } from './entryTime';
 import { DAY_MS } from './localDate';
+import { memoizeByKey } from './memoizeByKey';
 
 /** A date and a time of day (`HH:mm`) without a time zone. */
 export interface LocalDateTime {
@@ -8,11 +9,8 @@ export interface LocalDateTime {
   time: string;
 }
 
-const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
-
-function getNumericFormat(timeZone: string): Intl.DateTimeFormat {
-  const format =
-    formatsByTimeZone.get(timeZone) ??
+const getNumericFormat = memoizeByKey(
+  (timeZone: string) =>
     new Intl.DateTimeFormat('en-US', {
       timeZone,
       hour12: false,
@@ -22,10 +20,8 @@ function getNumericFormat(timeZone: string): Intl.DateTimeFormat {
       hour: '2-digit',
       minute: '2-digit',
       second: '2-digit',
-    });
-  formatsByTimeZone.set(timeZone, format);
-  return format;
-}
+    }),
+);
 
 /**
  * Reads the offset from formatted text, because Hermes' `Date` keeps the old time
