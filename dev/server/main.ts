@@ -4,12 +4,12 @@ import { startDevBackend } from './startDevBackend';
 
 await runProcess(async () => {
   const databaseUrl = getDatabaseUrl();
-  const { HOST, PORT, LOG_LEVEL } = process.env;
+  const { API_BASE_URL, HOST, PORT, LOG_LEVEL } = process.env;
   const backend = await startDevBackend({
     databaseUrl,
     host: HOST || undefined,
     port: Number(PORT || 4000),
-    env: { LOG_LEVEL },
+    env: { LOG_LEVEL, PUBLIC_URL: API_BASE_URL },
   });
   console.log(`Backend: ${backend.url}`);
   console.log(`Sign-in codes: ${backend.url}/dev/mail`);

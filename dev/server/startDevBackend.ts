@@ -1,7 +1,11 @@
 import type { DestinationStream } from 'pino';
 import { buildServer } from '../../server/src/buildServer';
 import { systemClock, type Clock } from '../../server/src/clock';
-import { loadConfig, type Environment } from '../../server/src/config';
+import {
+  loadConfig,
+  omitEmptyVariables,
+  type Environment,
+} from '../../server/src/config';
 import { startWorkers } from '../../server/src/jobs/startWorkers';
 import { createLogger } from '../../server/src/logger';
 import {
@@ -53,7 +57,7 @@ export async function startDevBackend({
   host = '127.0.0.1',
   clock = systemClock,
   runsWorkers = true,
-  env,
+  env = {},
   logStream,
   fakeProviders: fakeProviderOptions,
 }: DevBackendOptions): Promise<DevBackend> {
@@ -66,7 +70,7 @@ export async function startDevBackend({
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: listener.url,
     SMTP_URL: mailServer.url,
-    ...env,
+    ...omitEmptyVariables(env),
   });
   const fakeProviders = await startFakeProviders({
     host,

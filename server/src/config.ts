@@ -38,15 +38,17 @@ const configSchema = z.object({
 
 export type Config = z.infer<typeof configSchema>;
 
+/** `NAME=` in a .env file means that the variable is not set. */
+export function omitEmptyVariables(env: Environment): Environment {
+  return Object.fromEntries(Object.entries(env).filter(([, value]) => value));
+}
+
 /** Throws an error that names each missing or invalid variable, but never its value. */
 export function parseEnvironment<Schema extends z.ZodType>(
   schema: Schema,
   env: Environment,
 ): z.infer<Schema> {
-  // `NAME=` in a .env file means that the variable is not set.
-  const definedVariables = Object.fromEntries(
-    Object.entries(env).filter(([, value]) => value),
-  );
+  const definedVariables = omitEmptyVariables(env);
   const result = schema.safeParse(definedVariables);
   if (result.success) {
     return result.data;

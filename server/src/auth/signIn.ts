@@ -11,7 +11,7 @@ import { createSession } from './sessions';
 import {
   consumeSignInCode,
   issueSignInCode,
-  refundCodeRequest,
+  withdrawSignInCode,
 } from './signInCodes';
 
 function createSignInMail(email: string, code: string): Mail {
@@ -30,7 +30,7 @@ export async function sendSignInCode(
   dependencies: ServerDependencies,
   email: string,
 ): Promise<void> {
-  const { database, mailer, logger } = dependencies;
+  const { mailer, logger } = dependencies;
   const code = await issueSignInCode(dependencies, email);
   try {
     await mailer.sendMail(createSignInMail(email, code));
@@ -38,7 +38,7 @@ export async function sendSignInCode(
     // SMTP replies often quote the recipient.
     const reason = String(error).replaceAll(email, '[recipient]');
     logger.error({ reason }, 'Sign-in mail failed');
-    await refundCodeRequest(database, email);
+    await withdrawSignInCode(dependencies, email, code);
     throw createHttpError(
       'mail_unavailable',
       'The mail server did not accept the sign-in code',

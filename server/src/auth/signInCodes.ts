@@ -69,16 +69,20 @@ export async function issueSignInCode(
   return code;
 }
 
-/** Keeps a code that was never delivered from counting against the hourly limit. */
-export async function refundCodeRequest(
-  database: Database,
+/**
+ * Withdraws an undelivered code, so that it does not count against the hourly limit.
+ * One that may have been guessed at still counts, or a mail outage would lift the limit.
+ */
+export async function withdrawSignInCode(
+  { database, config }: ServerDependencies,
   email: string,
+  code: string,
 ): Promise<void> {
   await database
     .updateTable('signInCodes')
     .set({ codeHash: null, requestCount: sql`request_count - 1` })
     .where('email', '=', email)
-    // A code that was guessed at must count, or a mail outage would allow unlimited guesses.
+    .where('codeHash', '=', hashCode(config.SIGN_IN_CODE_SECRET, email, code))
     .where('attemptCount', '=', 0)
     .execute();
 }

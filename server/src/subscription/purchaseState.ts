@@ -26,7 +26,7 @@ function getActiveUntil({
 
 /** Daily, to notice a refund or a late payment, and at expiry, to notice the renewal. */
 function getNextCheckTime(
-  { expiresAt }: StorePurchase,
+  { isActive, expiresAt }: StorePurchase,
   now: Date,
 ): Date | null {
   const dailyCheckTime = addHours(now, CHECK_INTERVAL_HOURS);
