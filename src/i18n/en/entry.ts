@@ -1,1 +1,22 @@
-export const entry = {};
+export const entry = {
+  addTitle: 'Add to {{name}}',
+  editTitle: 'Edit value',
+  value: 'Value',
+  dateTime: 'Date and time',
+  note: 'Note',
+  notePlaceholder: 'Add a note',
+  parsedValue: 'Read as {{value}}',
+  lastValue: 'Last value {{value}}',
+  dailyValue: {
+    sum: '{{day}} {{value}}',
+    avg: '{{day}} on average {{value}}',
+  },
+  useAmount: 'Use {{value}}',
+  imported: 'From {{source}}. Later imports keep your changes.',
+  tooFarAhead: 'The date can be at most one day ahead.',
+  tooEarly: 'Pick a date after January 1, {{year}}.',
+  delete: 'Delete value',
+  deleted: 'Deleted {{value}}',
+  removedTitle: 'Value removed',
+  removedMessage: 'It was deleted, perhaps on another device.',
+};
