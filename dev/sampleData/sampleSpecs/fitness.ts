@@ -1,0 +1,143 @@
+import { SEEDS } from '../ids';
+import type { DashboardSpec } from '../specs';
+
+export const FITNESS: DashboardSpec = {
+  seed: SEEDS.fitness,
+  fields: { name: 'Fitness', color: 'blue', symbol: 'person-running' },
+  metrics: [
+    {
+      seed: SEEDS.weight,
+      fields: {
+        name: 'Weight',
+        unit: 'kg',
+        decimals: 1,
+        rangeMin: 70,
+        rangeMax: 75,
+      },
+      recentValues: [
+        77.6, 77.4, 76.9, 76.6, 76.7, 76.8, 76.6, 76.2, 76.1, 76.3, 76.5, 76.3,
+        75.9, 75.8, 76, 75.9, 75.7, 75.5, 75.3, 75.2, 75.3, 75, 74.8, 74.6,
+        74.7, 74.6, 74.4, 74.6, 74.4, 74.2,
+      ],
+      history: { dayCount: 400, startValue: 86, endValue: 77.8, noise: 0.6 },
+      notes: { 0: 'After the run', 9: 'Dinner with friends', 15: 'New scale' },
+      milestones: [
+        { startValue: 80, startDay: -49, targetValue: 70, targetDay: 51 },
+      ],
+    },
+    {
+      seed: SEEDS.steps,
+      fields: {
+        name: 'Steps',
+        unit: 'steps',
+        aggregation: 'sum',
+        rangeMin: 8000,
+        higherIsBetter: true,
+      },
+      recentValues: [
+        8630, 7415, 6820, 7790, 9260, 9875, 8940, 8410, 9305, 10480, 10120,
+        9370, 8690, 9412,
+      ],
+      history: { dayCount: 200, startValue: 6900, endValue: 8600, noise: 2600 },
+    },
+    {
+      seed: SEEDS.sleep,
+      fields: {
+        name: 'Sleep',
+        unit: 'h',
+        decimals: 1,
+        aggregation: 'sum',
+        rangeMin: 7,
+        rangeMax: 9,
+        higherIsBetter: true,
+      },
+      recentValues: [
+        7.5, 7.1, 7.3, 7.9, 8, 7.5, 6.9, 7, 7.3, 7.2, 6.8, 6.5, 6.8, 6.4,
+      ],
+      history: { dayCount: 120, startValue: 7.2, endValue: 7.5, noise: 0.9 },
+      notes: { 0: 'Woke up early' },
+    },
+    {
+      seed: SEEDS.restingPulse,
+      fields: {
+        name: 'Resting pulse',
+        unit: 'bpm',
+        aggregation: 'avg',
+        rangeMin: 50,
+        rangeMax: 65,
+      },
+      recentValues: [58, 57, 59, 60, 58, 56, 56, 58, 59, 57, 56, 57, 60, 58],
+      history: { dayCount: 120, startValue: 63, endValue: 58, noise: 3 },
+    },
+    {
+      seed: SEEDS.running,
+      fields: {
+        name: 'Running',
+        unit: 'km',
+        decimals: 1,
+        aggregation: 'sum',
+        higherIsBetter: true,
+      },
+      recentValues: [
+        4.1,
+        null,
+        3.7,
+        null,
+        null,
+        4.7,
+        null,
+        4.5,
+        null,
+        null,
+        5.3,
+        null,
+        5.2,
+        null,
+      ],
+      history: {
+        dayCount: 150,
+        startValue: 2.5,
+        endValue: 4.2,
+        noise: 1,
+        intervalDays: 3,
+      },
+      notes: { 1: 'Along the river' },
+      milestones: [
+        { startValue: 3, startDay: -90, targetValue: 5, targetDay: 20 },
+      ],
+    },
+    {
+      seed: SEEDS.bodyFat,
+      fields: {
+        name: 'Body fat',
+        unit: '%',
+        decimals: 1,
+        rangeMin: 12,
+        rangeMax: 20,
+      },
+      recentValues: [
+        19.2,
+        19.3,
+        19.1,
+        19,
+        19.1,
+        19.1,
+        18.9,
+        18.8,
+        18.7,
+        18.8,
+        18.6,
+        null,
+        null,
+        null,
+      ],
+      history: {
+        dayCount: 120,
+        startValue: 22,
+        endValue: 19.3,
+        noise: 0.3,
+        intervalDays: 2,
+      },
+    },
+  ],
+};
