@@ -1,0 +1,38 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from '@playwright/test';
+import { loadEnvFile } from '../../../dev/devSettings';
+import { SCREEN_SIZES } from '../../../dev/preview/screenSizes';
+import { findChromiumPath } from './chromium';
+
+loadEnvFile();
+// Workers evaluate this file again, and inherit the runner's value.
+process.env.TEST_RUN_ID ??= String(process.pid);
+
+function resolvePath(relativePath: string): string {
+  return fileURLToPath(new URL(relativePath, import.meta.url));
+}
+
+export const baseConfig = defineConfig({
+  globalSetup: resolvePath('./globalSetup.ts'),
+  // Playwright empties this directory, so concurrent runs must not share it.
+  outputDir: resolvePath(`../../../test-results/${process.env.TEST_RUN_ID}`),
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    viewport: SCREEN_SIZES.phone,
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    actionTimeout: 15_000,
+    permissions: ['clipboard-read', 'clipboard-write'],
+    contextOptions: { reducedMotion: 'reduce' },
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+    },
+  },
+});

@@ -1,0 +1,95 @@
+import {
+  test as baseTest,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+} from '@playwright/test';
+import type { DeviceSettings } from '../../../dev/preview/PreviewDevice';
+import { createTemporaryDatabase } from '../../../dev/server/databases';
+import {
+  startDevBackend,
+  type DevBackend,
+} from '../../../dev/server/startDevBackend';
+import { NOW } from '../../builders';
+import { Device } from './Device';
+
+export interface DeviceOptions
+  extends
+    Pick<DeviceSettings, 'dataSet' | 'rows'>,
+    Pick<
+      BrowserContextOptions,
+      'viewport' | 'locale' | 'timezoneId' | 'colorScheme'
+    > {
+  /** The deep link that launches the app, without the scheme. */
+  path?: string;
+}
+
+interface TestFixtures {
+  /** Each call opens a new device. An uncaught error in its page fails the test. */
+  openDevice(options?: DeviceOptions): Promise<Device>;
+}
+
+interface WorkerFixtures {
+  /** Makes the clocks of the backend and the devices run from `NOW`. */
+  clockOffsetMs: number;
+  backend: DevBackend;
+}
+
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  baseURL: process.env.PAGE_SERVER_URL,
+
+  clockOffsetMs: [Date.parse(NOW) - Date.now(), { scope: 'worker' }],
+
+  backend: [
+    async ({ clockOffsetMs }, provide) => {
+      const database = await createTemporaryDatabase();
+      try {
+        const backend = await startDevBackend({
+          databaseUrl: database.url,
+          port: 0,
+          clock: { getCurrentTime: () => new Date(Date.now() + clockOffsetMs) },
+        });
+        await provide(backend);
+        await backend.stop();
+      } finally {
+        await database.drop();
+      }
+    },
+    { scope: 'worker' },
+  ],
+
+  async openDevice({ browser, backend, clockOffsetMs }, provide) {
+    const contexts: BrowserContext[] = [];
+    const pageErrors: string[] = [];
+
+    await provide(
+      async ({ path = '', dataSet, rows, ...contextOptions } = {}) => {
+        const context = await browser.newContext(contextOptions);
+        contexts.push(context);
+        const page = await context.newPage();
+        page.on('pageerror', error =>
+          pageErrors.push(error.stack ?? error.message),
+        );
+        await page.addInitScript(
+          settings => {
+            window.deviceSettings = settings;
+          },
+          {
+            backendUrl: backend.url,
+            hasSystemBars: true,
+            clockOffsetMs,
+            dataSet,
+            rows,
+          },
+        );
+        await page.goto(`/${path}`);
+        const device = new Device(page);
+        await device.getHandle();
+        return device;
+      },
+    );
+
+    await Promise.all(contexts.map(context => context.close()));
+    expect(pageErrors).toEqual([]);
+  },
+});

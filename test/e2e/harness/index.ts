@@ -1,0 +1,3 @@
+export { expect } from '@playwright/test';
+export type { Device } from './Device';
+export { test, type DeviceOptions } from './fixtures';

@@ -1,0 +1,4 @@
+import { defineConfig } from '@playwright/test';
+import { baseConfig } from './harness/baseConfig';
+
+export default defineConfig(baseConfig, { testMatch: '*.spec.ts' });
