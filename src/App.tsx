@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -17,18 +17,25 @@ interface AppProps {
 }
 
 export function App({ platform, onStart }: AppProps): ReactElement {
+  const [hasCrashed, setHasCrashed] = useState(false);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ErrorBoundary
             renderFallback={retry => (
-              <CrashScreen locale={platform.locale} onRestart={retry} />
+              <CrashScreen
+                locale={platform.locale}
+                onRestart={() => {
+                  setHasCrashed(true);
+                  retry();
+                }}
+              />
             )}
           >
             <ServicesProvider platform={platform} onStart={onStart}>
               <ConfirmationProvider>
-                <AppNavigation />
+                <AppNavigation ignoresInitialUrl={hasCrashed} />
               </ConfirmationProvider>
               <ToastHost />
             </ServicesProvider>

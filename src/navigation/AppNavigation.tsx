@@ -14,16 +14,18 @@ import { RootStack } from './RootStack';
 
 const Navigation = createStaticNavigation(RootStack);
 
-function createLinkingOptions({
-  links,
-  notifications,
-}: Platform): LinkingOptions<ParamListBase> {
+function createLinkingOptions(
+  { links, notifications }: Platform,
+  ignoresInitialUrl: boolean,
+): LinkingOptions<ParamListBase> {
   return {
     prefixes: [URL_PREFIX],
     // Puts home below a linked screen, so that Back has somewhere to go.
     config: { initialRouteName: 'Home', screens: {} },
     getInitialURL: async () =>
-      (await links.getInitialUrl()) ?? notifications.getInitialUrl(),
+      ignoresInitialUrl
+        ? null
+        : ((await links.getInitialUrl()) ?? notifications.getInitialUrl()),
     subscribe(listener) {
       const unsubscribeFromLinks = links.onUrl(listener);
       const unsubscribeFromNotifications = notifications.onUrl(listener);
@@ -43,10 +45,20 @@ function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
   };
 }
 
-export function AppNavigation(): ReactElement {
+interface AppNavigationProps {
+  /** After a crash, the link that launched the app could lead straight into it again. */
+  ignoresInitialUrl: boolean;
+}
+
+export function AppNavigation({
+  ignoresInitialUrl,
+}: AppNavigationProps): ReactElement {
   const { platform } = useServices();
   const theme = useTheme();
-  const linking = useMemo(() => createLinkingOptions(platform), [platform]);
+  const linking = useMemo(
+    () => createLinkingOptions(platform, ignoresInitialUrl),
+    [platform, ignoresInitialUrl],
+  );
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   return <Navigation linking={linking} theme={navigationTheme} />;
 }
