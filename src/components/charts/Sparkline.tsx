@@ -110,7 +110,8 @@ export function Sparkline({
   const { colors } = useTheme();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const Drawing = shape.type === 'bars' ? BarDrawing : LineDrawing;
-  const placeholderY = shape.type === 'bars' ? height - 1 : height / 2;
+  const hasBars = shape.type === 'bars' && shape.points.length > 0;
+  const placeholderY = hasBars ? height - 1 : height / 2;
   return (
     <View
       aria-hidden

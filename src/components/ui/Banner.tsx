@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   applyOpacity,
@@ -10,6 +11,7 @@ import {
 } from '../../theme';
 import type { Tone } from './Badge';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -25,6 +27,8 @@ interface BannerProps {
   message: string;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  /** Adds a close button. */
+  onDismiss?: () => void;
 }
 
 export function Banner({
@@ -32,7 +36,9 @@ export function Banner({
   message,
   icon = DEFAULT_ICONS[tone],
   action,
+  onDismiss,
 }: BannerProps): ReactElement {
+  const { t } = useTranslation();
   const backgroundColor = applyOpacity(useTheme().colors[tone], TINT_OPACITY);
   return (
     <View style={[styles.banner, { backgroundColor }]}>
@@ -57,6 +63,16 @@ export function Banner({
           </Touchable>
         )}
       </View>
+      {onDismiss && (
+        <View style={styles.closeButton}>
+          <IconButton
+            variant="plain"
+            icon="xmark"
+            label={t('common.close')}
+            onPress={onDismiss}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -78,5 +94,6 @@ const styles = StyleSheet.create({
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },
+  closeButton: { margin: -spacing.md },
   actionLabel: { flexShrink: 1 },
 });
