@@ -12,15 +12,18 @@ import type { WidgetSnapshot } from './WidgetSnapshot';
 // By the last day every trend has lapsed, so that day stays correct until the app runs again.
 const SNAPSHOT_DAY_COUNT = TREND_WINDOW_DAYS + 1;
 
-export type SnapshotBuilder = (
-  trackedMetrics: TrackedMetric[],
-) => WidgetSnapshot;
+const METRICS_PER_BATCH = 4;
 
-/**
- * Returns a builder for the current date, language and locale. It describes only
- * the metrics that changed since its previous call.
- */
+/** Caches each metric's description until the metric changes. */
+export interface SnapshotBuilder {
+  /** Describes a few uncached metrics, and returns whether any remain. */
+  prepareBatch(): boolean;
+  buildSnapshot(): WidgetSnapshot;
+}
+
+/** The builder keeps the date, language and locale of its creation. */
 export function createSnapshotBuilder({
+  tracker,
   calendar,
   localization,
 }: DeviceServices): SnapshotBuilder {
@@ -45,15 +48,27 @@ export function createSnapshotBuilder({
     return description;
   }
 
-  return function buildSnapshot(trackedMetrics) {
-    const defaultMetrics = selectDefaultMetrics(trackedMetrics);
-    return {
-      emptyText: t('widgets.noMetrics'),
-      removedText: t('widgets.metricRemoved'),
-      metrics: trackedMetrics.map(trackedMetric => ({
-        ...getDescription(trackedMetric),
-        isDefault: defaultMetrics.includes(trackedMetric),
-      })),
-    };
+  return {
+    prepareBatch() {
+      const { trackedMetrics } = tracker.store.getState();
+      const uncachedMetrics = trackedMetrics.filter(
+        trackedMetric => !descriptions.has(trackedMetric),
+      );
+      uncachedMetrics.slice(0, METRICS_PER_BATCH).forEach(getDescription);
+      return uncachedMetrics.length > METRICS_PER_BATCH;
+    },
+
+    buildSnapshot() {
+      const { trackedMetrics } = tracker.store.getState();
+      const defaultMetrics = selectDefaultMetrics(trackedMetrics);
+      return {
+        emptyText: t('widgets.noMetrics'),
+        removedText: t('widgets.metricRemoved'),
+        metrics: trackedMetrics.map(trackedMetric => ({
+          ...getDescription(trackedMetric),
+          isDefault: defaultMetrics.includes(trackedMetric),
+        })),
+      };
+    },
   };
 }

@@ -8,9 +8,14 @@ const REFRESH_DEBOUNCE_MS = 1000;
 export function startWidgetRefresh(services: DeviceServices): Unsubscribe {
   const { tracker, localization } = services;
   const { lifecycle, widgets } = services.platform;
-  let buildSnapshot: SnapshotBuilder | null = null;
+  let builder: SnapshotBuilder | null = null;
   let isStale = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function getBuilder(): SnapshotBuilder {
+    builder ??= createSnapshotBuilder(services);
+    return builder;
+  }
 
   async function refreshIfStale(): Promise<void> {
     if (!isStale) {
@@ -18,12 +23,20 @@ export function startWidgetRefresh(services: DeviceServices): Unsubscribe {
     }
     isStale = false;
     try {
-      buildSnapshot ??= createSnapshotBuilder(services);
-      const snapshot = buildSnapshot(tracker.store.getState().trackedMetrics);
-      await widgets.writeSnapshot(JSON.stringify(snapshot));
+      await widgets.writeSnapshot(JSON.stringify(getBuilder().buildSnapshot()));
     } catch {
       // Widgets keep their last snapshot. The next change, or leaving the app, retries.
       isStale = true;
+    }
+  }
+
+  // Yields between batches, so that many metrics do not block the UI.
+  function refreshInBatches(): void {
+    const hasMoreBatches = getBuilder().prepareBatch();
+    if (hasMoreBatches) {
+      timer = setTimeout(refreshInBatches, 0);
+    } else {
+      refreshIfStale();
     }
   }
 
@@ -31,7 +44,7 @@ export function startWidgetRefresh(services: DeviceServices): Unsubscribe {
     isStale = true;
     clearTimeout(timer);
     if (lifecycle.isForeground()) {
-      timer = setTimeout(refreshIfStale, REFRESH_DEBOUNCE_MS);
+      timer = setTimeout(refreshInBatches, REFRESH_DEBOUNCE_MS);
     } else {
       // The system suspends timers in the background.
       refreshIfStale();
@@ -41,7 +54,7 @@ export function startWidgetRefresh(services: DeviceServices): Unsubscribe {
   const stopFunctions = [
     tracker.store.subscribe(scheduleRefresh),
     localization.store.subscribe(() => {
-      buildSnapshot = null;
+      builder = null;
       scheduleRefresh();
     }),
     lifecycle.onBackground(refreshIfStale),

@@ -12,9 +12,7 @@ function buildSnapshot() {
   const services = createTrackerFixture({
     entries: buildDailyEntries(Array(14).fill(74)),
   });
-  return createSnapshotBuilder(services)(
-    services.tracker.store.getState().trackedMetrics,
-  );
+  return createSnapshotBuilder(services).buildSnapshot();
 }
 
 function findTypeBody(source, typeName) {

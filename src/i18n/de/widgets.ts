@@ -12,7 +12,7 @@ export const widgets: Translations['widgets'] = {
   },
   pins: {
     title: 'Angeheftete Kennzahlen',
-    hint: 'Widgets zeigen deine ersten vier angehefteten Kennzahlen, solange du am Widget keine anderen wählst.',
+    hint: 'Widgets starten mit deinen ersten vier angehefteten Kennzahlen. Bis du eine anheftest, zeigen sie die obersten dieser Liste.',
     pinMetric: '{{name}} anheften',
   },
   empty: {
@@ -38,7 +38,7 @@ export const widgets: Translations['widgets'] = {
       title: 'Inhalt wählen',
       ios: 'Zuerst zeigt es deine angehefteten Kennzahlen. Für andere halte es gedrückt und tippe auf „Widget bearbeiten“.',
       android:
-        'Zuerst zeigt es deine angehefteten Kennzahlen. Für andere halte es gedrückt und tippe auf den Stift.',
+        'Wähle aus der Liste, die sich öffnet. Ohne Auswahl zeigt es deine angehefteten Kennzahlen.',
     },
   },
 };

@@ -10,7 +10,7 @@ export const widgets = {
   },
   pins: {
     title: 'Pinned metrics',
-    hint: 'Widgets show your first four pinned metrics, unless you choose others on the widget itself.',
+    hint: 'Widgets start with your first four pinned metrics. Until you pin one, they show the top of this list.',
     pinMetric: 'Pin {{name}}',
   },
   empty: {
@@ -36,7 +36,7 @@ export const widgets = {
       title: 'Choose what it shows',
       ios: 'It starts with your pinned metrics. For others, touch and hold it and tap Edit Widget.',
       android:
-        'It starts with your pinned metrics. For others, touch and hold it and tap the pencil.',
+        'Pick from the list that opens, or pick none to follow your pinned metrics.',
     },
   },
 };

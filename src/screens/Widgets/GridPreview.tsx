@@ -39,7 +39,11 @@ function GridCell({
         )}
       </View>
       <View style={[styles.row, styles.valueRow]}>
-        <ValueText valueText={metric.valueText} unit={metric.unitText} />
+        <ValueText
+          variant="heading"
+          valueText={metric.valueText}
+          unit={metric.unitText}
+        />
         {day.trend && <TrendBadge trend={day.trend} />}
       </View>
     </View>

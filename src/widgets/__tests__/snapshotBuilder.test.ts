@@ -14,9 +14,7 @@ function buildSnapshot({ metrics = [buildMetric()], values = [] }) {
     metrics,
     entries: buildDailyEntries(values),
   });
-  return createSnapshotBuilder(services)(
-    services.tracker.store.getState().trackedMetrics,
-  );
+  return createSnapshotBuilder(services).buildSnapshot();
 }
 
 it('shows the latest value with its unit and range status', () => {

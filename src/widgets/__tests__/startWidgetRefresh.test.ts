@@ -1,3 +1,4 @@
+import { v4 as uuidv4 } from 'uuid';
 import { GERMAN_LOCALE } from '../../../dev/fakes/createFakeLocale';
 import { buildEntry, buildMetric, METRIC_ID } from '../../../test/builders';
 import { createTrackerFixture } from '../../../test/createTrackerFixture';
@@ -54,6 +55,17 @@ it('writes after rows arrive through sync', async () => {
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(getWrittenTotals()).toEqual(['1', '3']);
+});
+
+it('writes more metrics than one batch holds', async () => {
+  const { tracker, getLastSnapshot } = await startRefresh();
+
+  tracker.storeRows({
+    metrics: Array.from({ length: 9 }, () => buildMetric({ id: uuidv4() })),
+  });
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(getLastSnapshot().metrics).toHaveLength(10);
 });
 
 it('writes a pending change as soon as the user leaves the app', async () => {

@@ -66,7 +66,7 @@ it("makes a pinned metric the home screen's default", async () => {
 });
 
 it.each([
-  ['android', /tap the pencil/],
+  ['android', /Drag the size/],
   ['ios', /tap Edit Widget/],
 ])('explains how to add a widget on %s', async (system, expectedText) => {
   await renderApp({ rows, path });
