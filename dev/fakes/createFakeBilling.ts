@@ -3,9 +3,12 @@ import { v4 as uuidv4 } from 'uuid';
 import type { Billing, Purchase } from '../../src/platform/billing/Billing';
 import type { Clock } from '../../src/platform/clock/Clock';
 import { createEmitter } from '../../src/platform/createEmitter';
+import type { KeyValueStorage } from '../../src/platform/storage/KeyValueStorage';
+import { createFakeKeyValueStorage } from './createFakeStorage';
 
 export const PRODUCT_ID = 'app.rangeline.plus.monthly';
 export const BILLING_PERIOD_MS = 30 * DAY_MS;
+const PURCHASE_KEY = 'storePurchase';
 
 /** `stalled` and `unavailable` affect every call; the other faults only a purchase. */
 export const STORE_MODES = [
@@ -28,10 +31,12 @@ export interface FakeBilling extends Billing {
   hasOpenedManagement(): boolean;
 }
 
-export function createFakeBilling(clock: Clock): FakeBilling {
+export function createFakeBilling(
+  clock: Clock,
+  storage: KeyValueStorage = createFakeKeyValueStorage(),
+): FakeBilling {
   const changeEvents = createEmitter<Purchase | null>();
   let mode: StoreMode = 'healthy';
-  let activePurchase: Purchase | null = null;
   let hasOpenedManagement = false;
 
   async function contactStore(): Promise<void> {
@@ -45,15 +50,16 @@ export function createFakeBilling(clock: Clock): FakeBilling {
 
   function grantPurchase(): Purchase {
     const expiresAtMs = clock.getCurrentTime().getTime() + BILLING_PERIOD_MS;
-    activePurchase = {
+    const purchase: Purchase = {
       store: 'apple',
       receipt: `dev:${uuidv4()}`,
       productId: PRODUCT_ID,
       active: true,
       expiresAt: new Date(expiresAtMs).toISOString(),
     };
-    changeEvents.emit(activePurchase);
-    return activePurchase;
+    storage.setString(PURCHASE_KEY, JSON.stringify(purchase));
+    changeEvents.emit(purchase);
+    return purchase;
   }
 
   return {
@@ -72,7 +78,7 @@ export function createFakeBilling(clock: Clock): FakeBilling {
     },
     async restore() {
       await contactStore();
-      return activePurchase;
+      return JSON.parse(storage.getString(PURCHASE_KEY) ?? 'null');
     },
     async openSubscriptionManagement() {
       await contactStore();
@@ -85,14 +91,8 @@ export function createFakeBilling(clock: Clock): FakeBilling {
     },
     grantPurchase,
     expirePurchase() {
-      const expiresAt = clock.getCurrentTime().toISOString();
-      const expiredPurchase = activePurchase && {
-        ...activePurchase,
-        active: false,
-        expiresAt,
-      };
-      activePurchase = null;
-      changeEvents.emit(expiredPurchase);
+      storage.removeKey(PURCHASE_KEY);
+      changeEvents.emit(null);
     },
     hasOpenedManagement: () => hasOpenedManagement,
   };

@@ -4,6 +4,7 @@ import { Text } from '../../src/components/ui';
 import { ServicesContext } from '../../src/services/ServicesContext';
 import { spacing } from '../../src/theme';
 import type { DevDevice } from './DevDevice';
+import { AccountSection } from './sections/AccountSection';
 import { DataSection } from './sections/DataSection';
 
 interface DevPanelProps {
@@ -22,6 +23,7 @@ export function DevPanel({ device, children }: DevPanelProps): ReactElement {
         </Text>
         {children}
         <DataSection device={device} />
+        <AccountSection device={device} />
       </ScrollView>
     </ServicesContext>
   );

@@ -48,7 +48,7 @@ export function createPreviewPlatform(
     network: createFakeNetwork(),
     httpClient: axios.create({ baseURL: backendUrl }),
     keystore: createFakeKeystore(storage.system),
-    billing: createFakeBilling(clock),
+    billing: createFakeBilling(clock, storage.system),
     notifications: createFakeNotifications(clock),
     health: createFakeHealthStore(clock),
     widgets: createFakeWidgets(),
