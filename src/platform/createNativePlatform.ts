@@ -1,0 +1,37 @@
+import axios from 'axios';
+import { createNativeBilling } from './billing/createNativeBilling';
+import { createNativeClipboard } from './clipboard/createNativeClipboard';
+import { systemClock } from './clock/systemClock';
+import { NativeDateTimePicker } from './dateTimePicker/NativeDateTimePicker';
+import { createNativeHaptics } from './haptics/createNativeHaptics';
+import { createNativeKeystore } from './keystore/createNativeKeystore';
+import { createNativeLifecycle } from './lifecycle/createNativeLifecycle';
+import { createNativeLinks } from './links/createNativeLinks';
+import { createNativeLocale } from './locale/createNativeLocale';
+import { createNativeNetwork } from './network/createNativeNetwork';
+import type { Platform } from './Platform';
+import { createNativeStorage } from './storage/createNativeStorage';
+import { NativeAuthorizationWebView } from './webView/NativeAuthorizationWebView';
+import { createNativeWidgets } from './widgets/createNativeWidgets';
+
+export function createNativePlatform(apiBaseUrl: string): Platform {
+  return {
+    storage: createNativeStorage(),
+    clock: systemClock,
+    locale: createNativeLocale(),
+    lifecycle: createNativeLifecycle(),
+    links: createNativeLinks(),
+    network: createNativeNetwork(),
+    httpClient: axios.create({ baseURL: apiBaseUrl }),
+    keystore: createNativeKeystore(),
+    billing: createNativeBilling(),
+    notifications: { getInitialUrl: async () => null, onUrl: () => () => {} },
+    health: {},
+    widgets: createNativeWidgets(),
+    files: {},
+    clipboard: createNativeClipboard(),
+    haptics: createNativeHaptics(),
+    DateTimePicker: NativeDateTimePicker,
+    AuthorizationWebView: NativeAuthorizationWebView,
+  };
+}

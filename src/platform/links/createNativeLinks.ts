@@ -1,0 +1,16 @@
+import { Linking } from 'react-native';
+import type { Links } from './Links';
+
+export function createNativeLinks(): Links {
+  return {
+    getInitialUrl: async () => (await Linking.getInitialURL()) ?? null,
+    onUrl(listener) {
+      const subscription = Linking.addEventListener('url', ({ url }) =>
+        listener(url),
+      );
+      return () => subscription.remove();
+    },
+    openUrl: url => Linking.openURL(url),
+    openAppSettings: () => Linking.openSettings(),
+  };
+}
