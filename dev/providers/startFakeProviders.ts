@@ -3,7 +3,6 @@ import type { AddressInfo } from 'node:net';
 import { parse as parseForm } from 'node:querystring';
 import Fastify, { type FastifyRequest } from 'fastify';
 import { createHttpAdapter } from '../../server/src/connections/providers/httpAdapter';
-import { REQUEST_TIMEOUT_MS } from '../../server/src/connections/providers/providerRequest';
 import type { ConnectionSettings } from '../../server/src/connections/settings';
 import type { Clock } from '../../server/src/clock';
 import { registerDataRoutes } from './dataRoutes';
@@ -19,8 +18,6 @@ const DEV_ENCRYPTION_KEY = createHash('sha256')
 export interface FakeProviderOptions {
   port?: number;
   services?: FakeService[];
-  /** The timeout of the backend's requests to the fake providers. */
-  timeoutMs?: number;
 }
 
 interface BackendOptions {
@@ -44,7 +41,6 @@ export async function startFakeProviders({
   clock,
   port = 0,
   services = DEMO_SERVICES,
-  timeoutMs = REQUEST_TIMEOUT_MS,
 }: BackendOptions & FakeProviderOptions): Promise<FakeProviders> {
   const app = Fastify({ forceCloseConnections: true });
   app.addContentTypeParser(
@@ -73,11 +69,10 @@ export async function startFakeProviders({
     providers,
     connectionSettings: {
       providers: providers.map(provider =>
-        createHttpAdapter(provider.getDefinition(), timeoutMs),
+        createHttpAdapter(provider.getDefinition()),
       ),
       publicUrl,
       encryptionKey: DEV_ENCRYPTION_KEY,
-      oauthTimeoutMs: timeoutMs,
     },
     close: () => app.close(),
   };

@@ -1,10 +1,9 @@
 import type { Database } from '../database/database';
-import { HttpError } from '../http/HttpError';
+import { createHttpError, type HttpError } from '../http/HttpError';
 import type { ConnectionRow } from './tables';
 
 export function createNotFoundError(connectionId: string): HttpError {
-  return new HttpError(
-    404,
+  return createHttpError(
     'connection_not_found',
     `The account has no connection with id ${connectionId}`,
   );

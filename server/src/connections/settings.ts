@@ -7,7 +7,6 @@ import {
   type ProviderAdapter,
 } from './providers/ProviderAdapter';
 import { readProviderFile } from './providers/providerFile';
-import { REQUEST_TIMEOUT_MS } from './providers/providerRequest';
 import { ENCRYPTION_KEY_BYTES } from './tokens/tokenEncryption';
 
 export interface ConnectionSettings {
@@ -15,8 +14,6 @@ export interface ConnectionSettings {
   /** The backend's address as phones reach it, and the base of the redirect URI. */
   publicUrl: string;
   encryptionKey: Buffer;
-  /** The timeout of requests to token and revocation endpoints. */
-  oauthTimeoutMs: number;
 }
 
 const environmentSchema = z.object({
@@ -36,7 +33,6 @@ function createEmptySettings(): ConnectionSettings {
     providers: [],
     publicUrl: '',
     encryptionKey: randomBytes(ENCRYPTION_KEY_BYTES),
-    oauthTimeoutMs: REQUEST_TIMEOUT_MS,
   };
 }
 
@@ -50,11 +46,8 @@ export async function loadConnectionSettings(
   const variables = parseEnvironment(environmentSchema, environment);
   const definitions = await readProviderFile(path, environment);
   return {
-    providers: definitions.map(definition =>
-      createHttpAdapter(definition, REQUEST_TIMEOUT_MS),
-    ),
+    providers: definitions.map(definition => createHttpAdapter(definition)),
     publicUrl: new URL(variables.PUBLIC_URL).href.replace(/\/+$/, ''),
     encryptionKey: variables.TOKEN_ENCRYPTION_KEY,
-    oauthTimeoutMs: REQUEST_TIMEOUT_MS,
   };
 }

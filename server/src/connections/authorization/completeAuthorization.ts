@@ -1,7 +1,7 @@
 import { withAccountLock } from '../../account/accountLock';
 import { assertSessionExists, type Session } from '../../auth/sessions';
 import type { ServerDependencies } from '../../dependencies';
-import { HttpError } from '../../http/HttpError';
+import { createHttpError, type HttpError } from '../../http/HttpError';
 import type { ProviderAdapter } from '../providers/ProviderAdapter';
 import { enqueueImport } from '../scheduling/importQueue';
 import { ACTIVE_STATE, RELEASED_LEASE, type ConnectionRow } from '../tables';
@@ -10,8 +10,7 @@ import { exchangeCode, type ProviderGrant } from './exchangeCode';
 import { consumePendingAuthorization } from './pendingAuthorizations';
 
 function createMismatchError(): HttpError {
-  return new HttpError(
-    409,
+  return createHttpError(
     'provider_account_mismatch',
     'The connection belongs to another account at the provider; disconnect it first',
   );

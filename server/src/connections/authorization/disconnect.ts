@@ -7,6 +7,9 @@ import type { ConnectionRow } from '../tables';
 import { decryptTokens } from '../tokens/tokenEncryption';
 import { createOAuthClient, throwConnectionError } from './oauthClient';
 
+// Short, so that a stalled provider cannot make the app's own request time out.
+const REVOCATION_TIMEOUT_MS = 5000;
+
 /** Never rejects: the tokens are already deleted, so the user is disconnected either way. */
 export async function revokeTokens(
   { connectionSettings, logger }: ServerDependencies,
@@ -22,7 +25,7 @@ export async function revokeTokens(
       connectionSettings.encryptionKey,
     );
     await tokenRevocation(
-      createOAuthClient(provider, connectionSettings),
+      createOAuthClient(provider, REVOCATION_TIMEOUT_MS),
       refreshToken ?? accessToken,
     ).catch(throwConnectionError);
   } catch (error) {

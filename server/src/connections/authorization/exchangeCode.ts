@@ -1,6 +1,6 @@
 import { authorizationCodeGrant } from 'openid-client';
 import type { ServerDependencies } from '../../dependencies';
-import { HttpError } from '../../http/HttpError';
+import { createHttpError, type HttpError } from '../../http/HttpError';
 import { ConnectionError } from '../ConnectionError';
 import type { ProviderAdapter } from '../providers/ProviderAdapter';
 import type { ProviderTokens } from '../tokens/tokenEncryption';
@@ -25,8 +25,8 @@ function convertToHttpError({ code, message }: ConnectionError): HttpError {
     code === 'provider_unavailable' ||
     code === 'rate_limited';
   return isUnavailable
-    ? new HttpError(502, 'provider_unavailable', message)
-    : new HttpError(400, 'authorization_failed', message);
+    ? createHttpError('provider_unavailable', message)
+    : createHttpError('authorization_failed', message);
 }
 
 function validateCallbackUrl(
@@ -34,14 +34,13 @@ function validateCallbackUrl(
   redirectUri: string,
 ): void {
   if (origin + pathname !== redirectUri) {
-    throw new HttpError(
-      400,
+    throw createHttpError(
       'authorization_failed',
       `callbackUrl must start with ${redirectUri}`,
     );
   }
   if (searchParams.get('error') === 'access_denied') {
-    throw new HttpError(400, 'authorization_denied', 'The user denied access');
+    throw createHttpError('authorization_denied', 'The user denied access');
   }
 }
 
@@ -57,7 +56,7 @@ export async function exchangeCode(
   );
   try {
     const response = await authorizationCodeGrant(
-      createOAuthClient(provider, connectionSettings),
+      createOAuthClient(provider),
       callbackUrl,
       { expectedState: state, pkceCodeVerifier: codeVerifier },
     ).catch(throwConnectionError);
@@ -66,8 +65,7 @@ export async function exchangeCode(
       listRequestedScopes(provider),
     );
     if (!provider.streams.some(({ scope }) => grantedScopes.includes(scope))) {
-      throw new HttpError(
-        400,
+      throw createHttpError(
         'authorization_denied',
         'The user granted no scope of a stream',
       );

@@ -2,12 +2,11 @@ import * as openid from 'openid-client';
 import { ConnectionError } from '../ConnectionError';
 import type { ProviderDefinition } from '../providers/ProviderAdapter';
 import { sendProviderRequest } from '../providers/providerRequest';
-import type { ConnectionSettings } from '../settings';
 import type { ProviderTokens } from '../tokens/tokenEncryption';
 
 export function createOAuthClient(
   { oauth }: ProviderDefinition,
-  { oauthTimeoutMs }: ConnectionSettings,
+  timeoutMs?: number,
 ): openid.Configuration {
   const client = new openid.Configuration(
     {
@@ -23,7 +22,7 @@ export function createOAuthClient(
       : openid.ClientSecretBasic(oauth.clientSecret),
   );
   client[openid.customFetch] = (url, options) =>
-    sendProviderRequest(url, options as RequestInit, oauthTimeoutMs);
+    sendProviderRequest(url, options as RequestInit, timeoutMs);
   // The provider file accepts HTTP only on loopback.
   if (new URL(oauth.tokenUrl).protocol === 'http:') {
     openid.allowInsecureRequests(client);

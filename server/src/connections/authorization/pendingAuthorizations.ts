@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns';
 import { randomPKCECodeVerifier, randomState } from 'openid-client';
 import { hashToken } from '../../auth/bearerTokens';
 import type { ServerDependencies } from '../../dependencies';
-import { HttpError } from '../../http/HttpError';
+import { createHttpError } from '../../http/HttpError';
 
 const AUTHORIZATION_LIFETIME_MINUTES = 10;
 
@@ -55,8 +55,7 @@ export async function consumePendingAuthorization(
     .returningAll()
     .executeTakeFirst();
   if (row?.accountId !== accountId || row.provider !== provider) {
-    throw new HttpError(
-      400,
+    throw createHttpError(
       'authorization_expired',
       'state is unknown, expired, used, or belongs to another account or provider',
     );

@@ -20,7 +20,7 @@ export async function startAuthorization(
     dependencies,
     { accountId, provider: provider.id },
   );
-  const client = createOAuthClient(provider, connectionSettings);
+  const client = createOAuthClient(provider);
   const redirectUri = getRedirectUri(connectionSettings, provider.id);
   const authorizationUrl = buildAuthorizationUrl(client, {
     ...provider.oauth.authorizationParameters,

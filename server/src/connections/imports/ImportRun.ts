@@ -1,4 +1,5 @@
 import type { ConnectionRun, Timestamp } from '@rangeline/core';
+import type { ConnectionError } from '../ConnectionError';
 import type { ProviderAdapter } from '../providers/ProviderAdapter';
 import type { Lease } from '../scheduling/lease';
 import type { ConnectionRow } from '../tables';
@@ -15,6 +16,8 @@ export interface ImportRun {
   readonly startedAt: Timestamp;
   /** Aborted when the worker stops. */
   readonly stopSignal?: AbortSignal;
+  /** The links that have failed while the run continues with the others. */
+  readonly errorsByMetricId: Map<string, ConnectionError>;
   /** Replaced when the tokens are refreshed. */
   connection: ConnectionRow;
   /** The totals of the committed pages. */

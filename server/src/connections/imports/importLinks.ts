@@ -1,29 +1,22 @@
-import { formatUtcDate, getCompatibleUnits } from '@rangeline/core';
+import { getCompatibleUnits, type ConnectionErrorCode } from '@rangeline/core';
 import type { ServerDependencies } from '../../dependencies';
 import { ConnectionError } from '../ConnectionError';
-import type { SamplePageRequest } from '../providers/ProviderAdapter';
 import { sendWithAccessToken } from '../tokens/accessToken';
 import { deleteUnlinkedCheckpoints } from './checkpoints';
-import { commitPage } from './commitPage';
-import { fetchPages } from './fetchPages';
 import type { ImportRun } from './ImportRun';
+import { importHistoryWindow, importRecentWindows } from './importWindows';
 import { listLinks, type MetricLink } from './links';
-import {
-  getHistoryWindow,
-  getSyncedDate,
-  hasPendingHistory,
-  listRecentWindows,
-  type ImportWindow,
-} from './windows';
+import { hasPendingHistory } from './windows';
 
-function hasCompatibleUnit({ stream, checkpoint }: MetricLink): boolean {
-  return getCompatibleUnits(stream.unit).includes(checkpoint.unit);
-}
+/** These can concern a single stream, so they must not stop the other links. */
+const LINK_ERROR_CODES: ConnectionErrorCode[] = [
+  'access_refused',
+  'incompatible_unit',
+  'invalid_response',
+];
 
-function assertCompatibleUnits(links: MetricLink[]): void {
-  const incompatibleLink = links.find(link => !hasCompatibleUnit(link));
-  if (incompatibleLink) {
-    const { stream, checkpoint } = incompatibleLink;
+function assertCompatibleUnit({ stream, checkpoint }: MetricLink): void {
+  if (!getCompatibleUnits(stream.unit).includes(checkpoint.unit)) {
     throw new ConnectionError(
       'incompatible_unit',
       `Unit "${stream.unit}" of stream "${stream.key}" does not convert to the metric's unit "${checkpoint.unit}"`,
@@ -31,48 +24,21 @@ function assertCompatibleUnits(links: MetricLink[]): void {
   }
 }
 
-function buildPageRequest(
-  { stream }: MetricLink,
-  window: ImportWindow,
-  pageToken: string | null,
-): SamplePageRequest {
-  return {
-    streamKey: stream.key,
-    startTime: new Date(window.startDate),
-    endTime: new Date(window.endDate),
-    pageToken,
-  };
-}
-
-async function importRecentWindows(
-  dependencies: ServerDependencies,
+async function captureLinkError(
   run: ImportRun,
   link: MetricLink,
+  importLink: () => Promise<void>,
 ): Promise<void> {
-  const currentUtcDate = formatUtcDate(Date.parse(run.startedAt));
-  for (const window of listRecentWindows(link.checkpoint, currentUtcDate)) {
-    const request = buildPageRequest(link, window, null);
-    for await (const page of fetchPages(dependencies, run, request)) {
-      const checkpointUpdate = page.nextPageToken
-        ? {}
-        : { syncedDate: getSyncedDate(window, currentUtcDate) };
-      await commitPage(dependencies, run, { link, page, checkpointUpdate });
+  try {
+    assertCompatibleUnit(link);
+    await importLink();
+  } catch (error) {
+    if (!(
+      error instanceof ConnectionError && LINK_ERROR_CODES.includes(error.code)
+    )) {
+      throw error;
     }
-  }
-}
-
-async function importHistoryWindow(
-  dependencies: ServerDependencies,
-  run: ImportRun,
-  link: MetricLink,
-): Promise<void> {
-  const window = getHistoryWindow(link.checkpoint);
-  const request = buildPageRequest(link, window, link.checkpoint.pageToken);
-  for await (const page of fetchPages(dependencies, run, request)) {
-    const checkpointUpdate = page.nextPageToken
-      ? { pageToken: page.nextPageToken }
-      : { pageToken: null, oldestDate: window.startDate };
-    await commitPage(dependencies, run, { link, page, checkpointUpdate });
+    run.errorsByMetricId.set(link.checkpoint.metricId, error);
   }
 }
 
@@ -88,10 +54,14 @@ async function importHistory(
   do {
     const links = await listLinks(dependencies, run);
     pendingLinks = links.filter(
-      link => hasCompatibleUnit(link) && hasPendingHistory(link.checkpoint),
+      ({ checkpoint }) =>
+        hasPendingHistory(checkpoint) &&
+        !run.errorsByMetricId.has(checkpoint.metricId),
     );
     for (const link of pendingLinks) {
-      await importHistoryWindow(dependencies, run, link);
+      await captureLinkError(run, link, () =>
+        importHistoryWindow(dependencies, run, link),
+      );
     }
   } while (pendingLinks.length > 0);
 }
@@ -113,11 +83,15 @@ export async function importLinks(
       run.provider.fetchAccountId(accessToken),
     );
   }
-  for (const link of links.filter(hasCompatibleUnit)) {
-    if (!link.isNew) {
-      await importRecentWindows(dependencies, run, link);
-    }
+  for (const link of links.filter(({ isNew }) => !isNew)) {
+    await captureLinkError(run, link, () =>
+      importRecentWindows(dependencies, run, link),
+    );
   }
   await importHistory(dependencies, run);
-  assertCompatibleUnits(links);
+
+  const [firstError] = run.errorsByMetricId.values();
+  if (firstError) {
+    throw firstError;
+  }
 }

@@ -67,6 +67,7 @@ export async function runImport(
     provider: getProvider(connectionSettings, connection.provider),
     startedAt: now.toISOString(),
     stopSignal,
+    errorsByMetricId: new Map(),
     connection,
     counts: ZERO_COUNTS,
   };

@@ -71,7 +71,7 @@ function buildPageUrl(samplesUrl: string, request: SamplePageRequest): URL {
 /** The adapter for services that implement the contract in docs/connected-services.md. */
 export function createHttpAdapter(
   { accountUrl, samplesUrl, ...definition }: HttpProviderDefinition,
-  timeoutMs: number,
+  timeoutMs?: number,
 ): ProviderAdapter {
   function sendGet(url: string | URL, accessToken: string): Promise<Response> {
     const headers = {

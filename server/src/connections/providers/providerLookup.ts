@@ -1,4 +1,4 @@
-import { HttpError } from '../../http/HttpError';
+import { createHttpError } from '../../http/HttpError';
 import type { ConnectionSettings } from '../settings';
 import type { ProviderAdapter } from './ProviderAdapter';
 
@@ -15,8 +15,7 @@ export function getProvider(
 ): ProviderAdapter {
   const provider = findProvider(settings, providerId);
   if (!provider) {
-    throw new HttpError(
-      404,
+    throw createHttpError(
       'provider_not_found',
       `Provider "${providerId}" is not configured`,
     );

@@ -1,6 +1,6 @@
 import { ConnectionError } from '../ConnectionError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 export const MAX_RESPONSE_BYTES = 5 * 1024 * 1024;
 
 async function readBody({ body }: Response): Promise<string> {
@@ -36,7 +36,7 @@ function assertAvailable({ status, headers }: Response): void {
 export async function sendProviderRequest(
   url: string | URL,
   options: RequestInit,
-  timeoutMs: number,
+  timeoutMs = REQUEST_TIMEOUT_MS,
 ): Promise<Response> {
   const signal = AbortSignal.timeout(timeoutMs);
   try {

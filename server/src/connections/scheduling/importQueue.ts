@@ -1,7 +1,11 @@
 import type { ServerDependencies } from '../../dependencies';
+import { createQueue } from '../../jobs/jobQueue';
 import type { ConnectionRow } from '../tables';
 
-/** A job only wakes a worker. `connections.dueAt` decides whether a run starts, so jobs may be lost or repeated. */
+/**
+ * A job only wakes a worker. `connections.dueAt` decides whether a run starts, so a
+ * lost or repeated job does no harm.
+ */
 export interface ImportJob {
   connectionId: string;
 }
@@ -14,14 +18,16 @@ export function getQueueName(providerId: string): string {
   return `import-${providerId}`;
 }
 
-export async function createImportQueues({
-  jobQueue,
-  connectionSettings,
-}: ServerDependencies): Promise<void> {
-  for (const provider of connectionSettings.providers) {
-    const name = getQueueName(provider.id);
+export async function createImportQueues(
+  dependencies: ServerDependencies,
+): Promise<void> {
+  for (const { id } of dependencies.connectionSettings.providers) {
     // The `short` policy keeps at most one waiting job for each `singletonKey`.
-    await jobQueue.createQueue(name, { name, policy: 'short', retryLimit: 0 });
+    await createQueue(dependencies, {
+      name: getQueueName(id),
+      policy: 'short',
+      retryLimit: 0,
+    });
   }
 }
 

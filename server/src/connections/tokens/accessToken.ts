@@ -39,7 +39,7 @@ async function refreshAccessToken(
 ): Promise<string> {
   await renewLease(database, run.lease, clock.getCurrentTime());
   const response = await refreshTokenGrant(
-    createOAuthClient(run.provider, connectionSettings),
+    createOAuthClient(run.provider),
     refreshToken,
   ).catch(throwConnectionError);
 
