@@ -1,23 +1,17 @@
-import { existsSync } from 'node:fs';
+import { readEnvironment } from '../server/src/config';
 
 export interface DevSettings {
+  /** The address that the backend and the phone's Metro bind to. */
+  host: string;
+  backendPort: number;
   previewPort: number;
-  /** The backend's address for the app. */
-  backendUrl: string;
-}
-
-/** Adds the variables of `.env` that the environment does not set. */
-export function loadEnvFile(): void {
-  if (existsSync('.env')) {
-    process.loadEnvFile();
-  }
 }
 
 export function loadDevSettings(): DevSettings {
-  loadEnvFile();
-  const { API_BASE_URL, PORT, PREVIEW_PORT } = process.env;
+  const { HOST, PORT, PREVIEW_PORT } = readEnvironment();
   return {
+    host: HOST || '127.0.0.1',
+    backendPort: Number(PORT || 4000),
     previewPort: Number(PREVIEW_PORT || 4001),
-    backendUrl: API_BASE_URL || `http://127.0.0.1:${PORT || 4000}`,
   };
 }

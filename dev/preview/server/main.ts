@@ -3,8 +3,7 @@ import { loadDevSettings } from '../../devSettings';
 import { startPreview } from './startPreview';
 
 await runProcess(async () => {
-  const { previewPort, backendUrl } = loadDevSettings();
-  const preview = await startPreview({ port: previewPort, backendUrl });
+  const preview = await startPreview(loadDevSettings());
   console.log(`Preview: ${preview.url}`);
   return preview.stop;
 });

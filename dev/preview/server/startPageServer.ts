@@ -23,7 +23,7 @@ const CONTENT_TYPES: Record<string, string> = {
   '.ttf': 'font/ttf',
 };
 
-export interface PageServerOptions {
+interface PageServerOptions {
   /** 0 picks a free port. */
   port: number;
   backendUrl: string;

@@ -1,10 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from '@playwright/test';
-import { loadEnvFile } from '../../../dev/devSettings';
 import { SCREEN_SIZES } from '../../../dev/preview/screenSizes';
 import { findChromiumPath } from './chromium';
 
-loadEnvFile();
 // Workers evaluate this file again, and inherit the runner's value.
 process.env.TEST_RUN_ID ??= String(process.pid);
 

@@ -1,11 +1,12 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import { readEnvironment } from '../../../server/src/config';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Exits with one line when there is no Chromium. */
 export function findChromiumPath(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const { CHROMIUM_PATH, PATH = '' } = readEnvironment();
   const candidatePaths = CHROMIUM_PATH
     ? [CHROMIUM_PATH]
     : EXECUTABLE_NAMES.flatMap(name =>
