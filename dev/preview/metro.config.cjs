@@ -21,4 +21,5 @@ module.exports = mergeConfig(getDefaultConfig(path.join(__dirname, '../..')), {
     getModulesRunBeforeMainModule: () => [],
   },
   transformer: { assetRegistryPath: 'react-native-web/asset-registry' },
+  transformerPath: require.resolve('./metroTransformer.cjs'),
 });
