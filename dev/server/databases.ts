@@ -15,7 +15,7 @@ export class DatabaseSetupError extends Error {
   }
 }
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -1,16 +1,9 @@
 import { runProcess } from '../../server/src/runProcess';
-import { getDatabaseUrl } from './databases';
-import { startDevBackend } from './startDevBackend';
+import { loadDevSettings } from '../devSettings';
+import { startConfiguredBackend } from '../startConfiguredBackend';
 
 await runProcess(async () => {
-  const databaseUrl = getDatabaseUrl();
-  const { API_BASE_URL, HOST, PORT, LOG_LEVEL } = process.env;
-  const backend = await startDevBackend({
-    databaseUrl,
-    host: HOST || undefined,
-    port: Number(PORT || 4000),
-    env: { LOG_LEVEL, PUBLIC_URL: API_BASE_URL },
-  });
+  const backend = await startConfiguredBackend(loadDevSettings());
   console.log(`Backend: ${backend.url}`);
   console.log(`Sign-in codes: ${backend.url}/dev/mail`);
   return backend.stop;

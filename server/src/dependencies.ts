@@ -7,8 +7,6 @@ import type { Database } from './database/database';
 import type { Mailer } from './mail/mailer';
 import type { ReceiptVerifiers } from './subscription/ReceiptVerifier';
 
-export type { Clock };
-
 /** What the routes and the workers take from their entry point. */
 export interface ServerDependencies {
   config: Config;

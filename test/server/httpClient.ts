@@ -1,4 +1,4 @@
-export interface TestResponse {
+interface TestResponse {
   status: number;
   headers: Headers;
   /** Parsed if the response is JSON, otherwise its text. */

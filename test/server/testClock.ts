@@ -1,5 +1,3 @@
-export type TestClock = ReturnType<typeof createTestClock>;
-
 /** A clock that stands still until the test moves it. */
 export function createTestClock(startTime = '2026-06-15T12:00:00.000Z') {
   let epochMs = Date.parse(startTime);

@@ -15,8 +15,6 @@ export const ACCOUNT_ERROR_STATUSES = {
   mail_unavailable: 503,
 } as const;
 
-export type AccountErrorCode = keyof typeof ACCOUNT_ERROR_STATUSES;
-
 function isKnownTimeZone(timeZone: string): boolean {
   try {
     Intl.DateTimeFormat('en-US', { timeZone });

@@ -12,8 +12,6 @@ export const SUBSCRIPTION_ERROR_STATUSES = {
   store_unavailable: 503,
 } as const;
 
-export type SubscriptionErrorCode = keyof typeof SUBSCRIPTION_ERROR_STATUSES;
-
 export const storeNameSchema = z.enum(['apple', 'google']);
 
 /** `POST /subscription/verify` */

@@ -18,8 +18,6 @@ export const SYNC_ERROR_STATUSES = {
   body_too_large: 413,
 } as const;
 
-export type SyncErrorCode = keyof typeof SYNC_ERROR_STATUSES;
-
 const pushedRowsSchema = z
   .array(z.unknown())
   .nullish()

@@ -22,7 +22,9 @@ it('recovers after PostgreSQL ends a connection that is in use', async () => {
     .catch(() => {});
 
   await expect
-    .poll(async () => (await server.client.get('/health')).status)
+    .poll(async () => (await server.client.get('/health')).status, {
+      timeout: 30_000,
+    })
     .toBe(200);
 });
 

@@ -1,7 +1,7 @@
 import type { Database, DatabaseTransaction } from '../database/database';
 import { createHttpError } from '../http/HttpError';
 
-export interface LockedAccount {
+interface LockedAccount {
   id: string;
   timeZone: string;
   syncVersion: number;

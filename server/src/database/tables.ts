@@ -9,8 +9,6 @@ import type {
 import type { Generated } from 'kysely';
 import type { ConnectionTables } from '../connections';
 
-export type TimestampColumn = Timestamp;
-
 interface AccountsTable {
   id: Generated<string>;
   email: string;

@@ -1,6 +1,6 @@
 import type { TableName, TableRow } from '@rangeline/core';
 
-export type RowField<Table extends TableName> = keyof TableRow<Table> & string;
+type RowField<Table extends TableName> = keyof TableRow<Table> & string;
 
 const COMMON_TYPES = {
   id: 'uuid',
