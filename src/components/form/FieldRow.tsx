@@ -4,9 +4,18 @@ import { spacing } from '../../theme';
 
 const MIN_FIELD_WIDTH = 136;
 
+interface FieldRowProps {
+  /** At the default text size. */
+  minFieldWidth?: number;
+  children: ReactNode;
+}
+
 /** Places fields side by side, or below each other when the text would not fit. */
-export function FieldRow({ children }: { children: ReactNode }): ReactElement {
-  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
+export function FieldRow({
+  minFieldWidth = MIN_FIELD_WIDTH,
+  children,
+}: FieldRowProps): ReactElement {
+  const flexBasis = minFieldWidth * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       {Children.map(children, field => (

@@ -1,18 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, radii, spacing, useIsTablet } from '../../theme';
 import { IconButton, Text } from '../ui';
-
-const SLIDE_DISTANCE = 80;
+import { useSheetMotion } from './useSheetMotion';
 
 interface SheetProps {
   title: string;
@@ -37,11 +33,10 @@ export function Sheet({
   const isTablet = useIsTablet();
   const bottomInset = isTablet ? 0 : insets.bottom;
 
-  const offsetY = useSharedValue(SLIDE_DISTANCE);
+  const { offsetY, dragGesture } = useSheetMotion(navigation.goBack);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offsetY.get() }],
   }));
-  useEffect(() => offsetY.set(withTiming(0, { duration: 220 })), [offsetY]);
 
   return (
     <KeyboardAvoidingView
@@ -71,22 +66,25 @@ export function Sheet({
           slideStyle,
         ]}
       >
-        <View style={styles.header}>
-          <Text
-            variant="heading"
-            role="heading"
-            numberOfLines={2}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          {action}
-          <IconButton
-            icon="xmark"
-            label={t('common.close')}
-            onPress={navigation.goBack}
-          />
-        </View>
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={styles.header}>
+            <Text
+              variant="heading"
+              role="heading"
+              numberOfLines={2}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            {action}
+            <IconButton
+              icon="xmark"
+              label={t('common.close')}
+              onPress={navigation.goBack}
+            />
+          </View>
+        </GestureDetector>
+        {!isTablet && <View style={styles.grabber} />}
         <ScrollView
           bounces={false}
           keyboardShouldPersistTaps="handled"
@@ -106,13 +104,28 @@ const useStyles = createStylesHook(({ colors }) => ({
   sheet: {
     flexShrink: 1,
     gap: spacing.md,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
     backgroundColor: colors.surface,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
   floating: { width: 460, borderRadius: radii.sheet },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.lg,
+  },
+  grabber: {
+    position: 'absolute',
+    top: spacing.sm,
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    borderRadius: radii.capsule,
+    backgroundColor: colors.border,
+    pointerEvents: 'none',
+  },
   title: { flex: 1, paddingLeft: spacing.xs },
   content: { gap: spacing.md },
 }));
