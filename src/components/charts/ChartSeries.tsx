@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart, LineChart } from 'react-native-gifted-charts';
-import { useTheme, type ColorName } from '../../theme';
+import { applyOpacity, useTheme, type ColorName } from '../../theme';
 import type { ChartPoint } from './chartModel';
 import type { PlotProps } from './PlotProps';
 import { MAX_BUCKET_DAYS } from './timeBuckets';
@@ -12,6 +12,8 @@ const OVERFLOW = 8;
 const MAX_DOTTED_POINT_COUNT = 16;
 const BAR_WIDTH_FRACTION = 0.68;
 const MAX_BAR_WIDTH = 36;
+// Lets the bounds of the range show through.
+const EARLIER_BAR_OPACITY = 0.55;
 
 // The library's axes label every item and start at 0, so it draws only the series.
 // Values are passed in points, which keeps it aligned with the other layers.
@@ -23,7 +25,6 @@ const SERIES_OPTIONS = {
   yAxisThickness: 0,
   yAxisLabelWidth: 0,
   yAxisExtraHeight: OVERFLOW,
-  spacing: 0,
   endSpacing: OVERFLOW,
   animationDuration: 0,
 };
@@ -46,6 +47,8 @@ function LineSeries({
   hasRange,
 }: SeriesProps): ReactElement {
   const lineColor = useTheme().colors[color];
+  const lastIndex = points.length - 1;
+  const lineWidth = (points[lastIndex].x - points[0].x) * width;
   return (
     <View style={[styles.series, { width: width + OVERFLOW }]}>
       <LineChart
@@ -60,6 +63,8 @@ function LineSeries({
         height={height}
         maxValue={height}
         initialSpacing={points[0].x * width}
+        // The library closes the fill as if all points had this spacing.
+        spacing={lineWidth / Math.max(lastIndex, 1)}
         color={lineColor}
         thickness={2.25}
         strokeLinecap="round"
@@ -96,16 +101,18 @@ function BarSeries({
         data={points.map((point, index) => ({
           value: (baselineY - point.y) * height,
           spacing: getDistanceToNext(points, index) * width - barWidth,
+          frontColor: index === points.length - 1 ? colors[color] : undefined,
         }))}
         width={width - left}
         height={baselineY * height}
         maxValue={baselineY * height}
         initialSpacing={0}
+        spacing={0}
         barWidth={barWidth}
         minHeight={2}
         barBorderTopLeftRadius={barRadius}
         barBorderTopRightRadius={barRadius}
-        frontColor={colors[color]}
+        frontColor={applyOpacity(colors[color], EARLIER_BAR_OPACITY)}
         disablePress
       />
     </View>

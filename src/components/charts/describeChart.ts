@@ -24,10 +24,15 @@ export function describeChart(
   const averagesKey =
     metric.aggregation === 'sum' ? 'dailyAverages' : 'averages';
   const averagesText =
-    granularity === 'day'
+    granularity === 'day' || statistics === null
       ? null
       : t(`metricDetail.chart.${averagesKey}.${granularity}`);
-  const range = formatRange(metric);
+  // The wording for one bound is long, so it leaves the unit out to fit beside the caption.
+  const hasBothBounds = metric.rangeMin !== null && metric.rangeMax !== null;
+  const range = formatRange({
+    ...metric,
+    unit: hasBothBounds ? metric.unit : '',
+  });
   const rangeLabel = range && t('metricDetail.chart.target', { range });
   const statisticsText = statistics
     ? t('metricDetail.chart.spokenStatistics', {

@@ -82,7 +82,7 @@ export function listTimeTicks(
   }
 
   // Labels are centered, so one at the very start would leave the card.
-  const minX = labelWidth / 4 / width;
+  const minX = labelWidth / 5.5 / width;
   return unitStarts
     .filter((_, index) => index % unitsPerTick === 0)
     .map(unitStart => ({

@@ -1,4 +1,3 @@
-import type { LocalDate } from '@rangeline/core';
 import { useEffect, useState } from 'react';
 import {
   useCompetingGestures,
@@ -20,25 +19,25 @@ interface Scrubbing {
 
 /**
  * Selects the point under a sideways drag, a hold or a tap, and leaves a vertical
- * drag to the scroll view. The selection stays until its point is tapped.
+ * drag to the scroll view. The selection stays until it is tapped or `points` changes.
  */
 export function useScrubbing(points: ChartPoint[], width: number): Scrubbing {
   const { haptics } = useServices().platform;
-  const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
+  const [touchedPoint, setTouchedPoint] = useState<ChartPoint | null>(null);
 
   useEffect(() => {
-    if (selectedDate !== null) {
+    if (touchedPoint) {
       haptics.playFeedback('selection');
     }
-  }, [selectedDate, haptics]);
+  }, [touchedPoint, haptics]);
 
   function selectPoint({ x }: { x: number }): void {
-    setSelectedDate(findNearestPoint(points, x / width).date);
+    setTouchedPoint(findNearestPoint(points, x / width));
   }
 
   function togglePoint({ x }: { x: number }): void {
-    const { date } = findNearestPoint(points, x / width);
-    setSelectedDate(previousDate => (previousDate === date ? null : date));
+    const point = findNearestPoint(points, x / width);
+    setTouchedPoint(previousPoint => (previousPoint === point ? null : point));
   }
 
   const enabled = points.length > 0;
@@ -66,6 +65,6 @@ export function useScrubbing(points: ChartPoint[], width: number): Scrubbing {
 
   return {
     gesture: useCompetingGestures(drag, hold, tap),
-    selectedPoint: points.find(point => point.date === selectedDate),
+    selectedPoint: points.find(point => point === touchedPoint),
   };
 }

@@ -5,7 +5,7 @@ export const metricDetail = {
   trendHint:
     'A trend arrow needs values on two days in each of the last two weeks.',
   emptyMessage: {
-    manual: 'Add the first one, and your chart starts here.',
+    manual: 'Add one, and your chart starts here.',
     imported: 'Your chart starts with the first imported value.',
   },
   removed: {

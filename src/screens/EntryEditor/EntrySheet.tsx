@@ -2,13 +2,13 @@ import { createEntryTime, type Entry } from '@rangeline/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../../components/form';
 import { Sheet } from '../../components/layout';
 import { Button, IconButton } from '../../components/ui';
 import { useCurrentTime, useLocaleSettings } from '../../store/hooks';
 import type { TrackedMetric } from '../../store/tracker';
 import { EntryTimeField } from './EntryTimeField';
 import { ImportNote } from './ImportNote';
+import { NoteField } from './NoteField';
 import { RecentAmounts } from './RecentAmounts';
 import { useEntryEditor } from './useEntryEditor';
 import { ValueFeedback } from './ValueFeedback';
@@ -61,16 +61,7 @@ export function EntrySheet({
         <RecentAmounts form={form} trackedMetric={trackedMetric} />
       )}
       <EntryTimeField form={form} time={time} storedTime={entry} />
-      <TextField
-        control={form.control}
-        name="note"
-        label={t('entry.note')}
-        isLabelHidden
-        icon="note-sticky"
-        placeholder={t('entry.notePlaceholder')}
-        enterKeyHint="done"
-        onSubmitEditing={() => saveEntry()}
-      />
+      <NoteField form={form} />
       {entry && <ImportNote entry={entry} />}
     </Sheet>
   );

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text, Touchable } from '../../components/ui';
-import { appendUnit } from '../../format/numberFormatter';
 import { useServices } from '../../services/ServicesContext';
 import { useFormatter } from '../../store/hooks';
 import type { TrackedMetric } from '../../store/tracker';
@@ -18,7 +17,7 @@ export function RecentAmounts({
   form,
   trackedMetric: { metric, recordedDays },
 }: RecentAmountsProps): ReactElement | null {
-  const { t, formatExactNumber, formatInputText } = useFormatter();
+  const { t, formatInputText, formatNumber, formatValue } = useFormatter();
   const { haptics } = useServices().platform;
   const styles = useStyles();
   const amounts = listRecentAmounts(recordedDays);
@@ -40,12 +39,12 @@ export function RecentAmounts({
         <Touchable
           key={amount}
           aria-label={t('entry.useAmount', {
-            value: appendUnit(formatExactNumber(amount), metric.unit),
+            value: formatValue(amount, metric),
           })}
           onPress={() => selectAmount(amount)}
           style={styles.amount}
         >
-          <Text weight="medium">{formatExactNumber(amount)}</Text>
+          <Text weight="medium">{formatNumber(amount, metric.decimals)}</Text>
         </Touchable>
       ))}
     </View>

@@ -42,8 +42,6 @@ export function ChartCard({
         onChange={setPeriod}
       />
       <MetricChart
-        // A new period starts without a selected point.
-        key={period}
         model={model}
         metric={metric}
         color={resolvePaletteColor(dashboard.color)}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ChangeBadge } from '../../components/metric/ChangeBadge';
 import { RangeBadge } from '../../components/metric/RangeBadge';
 import { ValueText } from '../../components/metric/ValueText';
@@ -9,12 +9,15 @@ import type { TrackedMetric } from '../../store/tracker';
 import { spacing } from '../../theme';
 import { describeCurrentValue } from './describeCurrentValue';
 
+const BADGE_WIDTH = 156;
+
 export function CurrentValue({
   trackedMetric,
 }: {
   trackedMetric: TrackedMetric;
 }): ReactElement {
   const formatter = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const { summary, valueText, dayText, rangeStatus, change } =
     describeCurrentValue(trackedMetric, formatter);
   return (
@@ -31,7 +34,7 @@ export function CurrentValue({
             {dayText}
           </Text>
         </View>
-        <View style={styles.badges}>
+        <View style={[styles.badges, { flexBasis: BADGE_WIDTH * fontScale }]}>
           <RangeBadge status={rangeStatus} />
           {change && <ChangeBadge change={change} />}
         </View>
@@ -54,10 +57,13 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   value: { flexShrink: 1 },
+  // Stacked beside the value, or in one line below a long one.
   badges: {
+    flexDirection: 'row',
     flexGrow: 1,
     flexShrink: 1,
-    alignItems: 'flex-end',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     gap: 6,
   },
 });

@@ -13,6 +13,8 @@ const CELL_PADDING = 10;
 const DIGIT_WIDTH = 9.5;
 // The width of the longest label, in digits.
 const MIN_DIGIT_COUNT = 6;
+// A number and its unit share one line up to this length; beyond it, the unit is left out.
+const MAX_LINE_LENGTH = 8;
 
 interface StatisticsRowProps {
   statistics: ChartStatistics | null;
@@ -32,10 +34,10 @@ export function StatisticsRow({
       ? formatNumber(statistics[name], metric.decimals)
       : NO_VALUE_TEXT,
   );
-  const digitCount = Math.max(
-    MIN_DIGIT_COUNT,
-    ...valueTexts.map(text => text.length),
-  );
+  const valueLength = Math.max(...valueTexts.map(text => text.length));
+  const hasUnit =
+    statistics !== null && valueLength + metric.unit.length <= MAX_LINE_LENGTH;
+  const digitCount = Math.max(MIN_DIGIT_COUNT, valueLength);
   const flexBasis = digitCount * DIGIT_WIDTH * fontScale + 2 * CELL_PADDING;
   return (
     <View style={styles.row}>
@@ -46,7 +48,7 @@ export function StatisticsRow({
           </Text>
           <ValueText
             valueText={valueTexts[index]}
-            unit={statistics ? metric.unit : ''}
+            unit={hasUnit ? metric.unit : ''}
           />
         </View>
       ))}

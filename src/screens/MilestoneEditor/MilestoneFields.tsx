@@ -5,6 +5,11 @@ import { DateField, FieldRow, NumberField } from '../../components/form';
 import { Card } from '../../components/ui';
 import type { MilestoneForm } from './milestoneForm';
 
+// A number field's padding and sign toggle, and the width of a character, in points.
+const NUMBER_FIELD_INSET = 76;
+const CHARACTER_WIDTH = 9;
+const MIN_NUMBER_LENGTH = 7;
+
 interface MilestoneDateFieldProps {
   control: MilestoneForm['control'];
   name: 'startDate' | 'targetDate';
@@ -38,7 +43,7 @@ export function MilestoneFields({
   isNew,
 }: MilestoneFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { isSubmitted } = useFormState({ control });
+  const { isSubmitted, defaultValues } = useFormState({ control });
   const [startValue, startDate] = useWatch({
     control,
     name: ['startValue', 'startDate'],
@@ -51,9 +56,15 @@ export function MilestoneFields({
     }
   }, [isSubmitted, startValue, startDate, trigger]);
 
+  // Sized by the initial value, so that the layout holds while the user types.
+  const initialText = `${defaultValues?.startValue}${unit}`;
+  const minFieldWidth =
+    NUMBER_FIELD_INSET +
+    CHARACTER_WIDTH * Math.max(initialText.length, MIN_NUMBER_LENGTH);
+
   return (
     <Card>
-      <FieldRow>
+      <FieldRow minFieldWidth={minFieldWidth}>
         <NumberField
           control={control}
           name="targetValue"
@@ -63,7 +74,7 @@ export function MilestoneFields({
         />
         <MilestoneDateField control={control} name="targetDate" />
       </FieldRow>
-      <FieldRow>
+      <FieldRow minFieldWidth={minFieldWidth}>
         <NumberField
           control={control}
           name="startValue"

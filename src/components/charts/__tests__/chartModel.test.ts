@@ -150,7 +150,11 @@ describe('text', () => {
   });
 
   it.each([
-    { period: '30D', width: 290, labels: 'Dec 19, Dec 26, Jan 2, Jan 9' },
+    {
+      period: '30D',
+      width: 290,
+      labels: 'Dec 12, Dec 19, Dec 26, Jan 2, Jan 9',
+    },
     { period: '30D', width: 190, labels: 'Dec 20, Dec 30, Jan 9' },
     { period: '1Y', width: 290, labels: 'Mar, May, Jul, Sep, Nov, Jan' },
     { period: 'all', width: 290, labels: '2023, 2024, 2025, 2026, 2027' },

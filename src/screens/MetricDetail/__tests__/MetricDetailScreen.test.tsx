@@ -19,7 +19,7 @@ import { renderMetric } from '../../../../test/renderMetric';
 it('invites the first value of an empty metric', async () => {
   await renderMetric();
 
-  expect(screen.getByText(/Add the first one/)).toBeOnTheScreen();
+  expect(screen.getByText(/Add one, and your chart/)).toBeOnTheScreen();
 });
 
 it('leads back to the dashboards when the metric is removed', async () => {

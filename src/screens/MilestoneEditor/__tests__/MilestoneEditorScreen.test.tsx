@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildDailyEntries,
   buildMetric,
@@ -92,7 +92,8 @@ it('deletes a milestone after a confirmation', async () => {
   await renderMetric({ milestones: [buildMilestone()] });
   await pressButton(/^Weight 70.0 kg by/);
 
-  await pressButton('Delete milestone');
+  // Not awaited, since the handler's promise waits for the dialog.
+  fireEvent.press(screen.getByRole('button', { name: 'Delete milestone' }));
   await pressButton('Delete');
 
   expect(screen.getByText('Set a milestone')).toBeOnTheScreen();
