@@ -7,6 +7,9 @@ import { StatusDot } from '../metric/StatusDot';
 import { IconTile, resolveIconName, Text } from '../ui';
 import { describeTargetCounts } from './describeTargetCounts';
 
+// A longer title is set smaller, so that it fits in two lines on a phone.
+const MAX_LARGE_TITLE_LENGTH = 18;
+
 interface DashboardSummaryProps {
   dashboard: DashboardInput;
   trackedMetrics: TrackedMetric[];
@@ -20,6 +23,7 @@ export function DashboardSummary({
   isScreenTitle = false,
 }: DashboardSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const isLongName = dashboard.name.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <View style={styles.summary}>
       <IconTile
@@ -31,6 +35,7 @@ export function DashboardSummary({
         <Text
           variant={isScreenTitle ? 'title' : 'heading'}
           role={isScreenTitle ? 'heading' : undefined}
+          style={isScreenTitle && isLongName && styles.longTitle}
         >
           {dashboard.name}
         </Text>
@@ -62,6 +67,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   texts: { flex: 1 },
+  longTitle: { fontSize: 21, lineHeight: 28, letterSpacing: -0.3 },
   counts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,7 +9,6 @@ export const dashboards: Translations['dashboards'] = {
   emptySidebar: 'Hier erscheinen deine Dashboards.',
   unreadableData:
     'Ein Teil deiner gespeicherten Daten konnte nicht gelesen werden. Er bleibt auf diesem Gerät erhalten, und alles andere funktioniert wie gewohnt.',
-  dismiss: 'Ausblenden',
   counts: {
     inside: '{{count}} im Ziel',
     outside: '{{count}} außerhalb',
@@ -20,7 +19,7 @@ export const dashboards: Translations['dashboards'] = {
   welcome: {
     title: 'Verfolge, was zählt',
     message:
-      'Wähle eine Zahl, gib ihr ein Ziel und sieh, wie sie sich entwickelt. Alles bleibt auf diesem Gerät.',
+      'Wähle eine Zahl, setze ein Ziel und bleib dran. Alles bleibt auf diesem Gerät.',
     create: 'Erstes Dashboard erstellen',
     ideas: 'Oder starte mit einer Idee',
     spokenIdea: 'Mit {{name}} starten: {{metricNames}}',

@@ -7,7 +7,6 @@ export const dashboards = {
   emptySidebar: 'Your dashboards will appear here.',
   unreadableData:
     'Some of your saved data could not be read. It has been kept on this device, and everything else works as usual.',
-  dismiss: 'Dismiss',
   counts: {
     inside: '{{count}} on target',
     outside: '{{count}} off target',

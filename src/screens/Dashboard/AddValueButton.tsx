@@ -2,9 +2,16 @@ import type { Metric } from '@rangeline/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, Touchable } from '../../components/ui';
-import { createStylesHook, radii, sizes, spacing } from '../../theme';
+import {
+  createStylesHook,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../../theme';
+import { TILE_PADDING } from './gridLayout';
 
 export const ADD_BUTTON_DIAMETER = 30;
 
@@ -13,13 +20,15 @@ export function AddValueButton({ metric }: { metric: Metric }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  const nameHeight =
+    typography.label.lineHeight * useWindowDimensions().fontScale;
   return (
     <Touchable
       aria-label={t('dashboards.tile.addValue', { name: metric.name })}
       onPress={() =>
         navigation.navigate('EntryEditor', { metricId: metric.id })
       }
-      style={styles.target}
+      style={[styles.target, { top: TILE_PADDING + nameHeight }]}
     >
       <View style={styles.circle}>
         <Icon name="plus" size={12} />
@@ -31,7 +40,6 @@ export function AddValueButton({ metric }: { metric: Metric }): ReactElement {
 const useStyles = createStylesHook(({ colors }) => ({
   target: {
     position: 'absolute',
-    top: spacing.xxxl,
     right: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',

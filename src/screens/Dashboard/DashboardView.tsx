@@ -1,6 +1,6 @@
 import type { Dashboard } from '@rangeline/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -9,9 +9,13 @@ import { Screen, ScreenHeader, useContentStyle } from '../../components/layout';
 import { Button, IconButton, StateMessage } from '../../components/ui';
 import { usePaneWidths } from '../../navigation/usePaneWidths';
 import { useDashboardMetrics } from '../../store/hooks';
+import { useRefreshControl } from '../../sync/useRefreshControl';
 import { resolvePaletteColor, sizes, spacing, useIsTablet } from '../../theme';
 import { MetricGrid } from './MetricGrid';
 import { ThisWeekSection } from './ThisWeekSection';
+
+// From this scroll offset, the header takes over the dashboard's name.
+const TITLE_HIDDEN_OFFSET = 40;
 
 export function DashboardView({
   dashboard,
@@ -21,8 +25,10 @@ export function DashboardView({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const contentStyle = useContentStyle();
+  const refreshControl = useRefreshControl();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const trackedMetrics = useDashboardMetrics(dashboard.id);
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
   const isTablet = useIsTablet();
   const { detailWidth } = usePaneWidths();
   const isWidePane = isTablet && detailWidth >= sizes.maxContentWidth;
@@ -47,11 +53,22 @@ export function DashboardView({
 
   return (
     <Screen
-      header={!isTablet && <ScreenHeader action={editButton} />}
+      header={
+        !isTablet && (
+          <ScreenHeader
+            title={isTitleHidden ? dashboard.name : undefined}
+            action={editButton}
+          />
+        )
+      }
       footer={!isWidePane && addButton}
     >
       <Animated.ScrollView
         ref={scrollViewRef}
+        onScroll={({ nativeEvent }) =>
+          setIsTitleHidden(nativeEvent.contentOffset.y > TITLE_HIDDEN_OFFSET)
+        }
+        refreshControl={refreshControl}
         contentContainerStyle={[
           contentStyle,
           styles.content,

@@ -10,9 +10,9 @@ import type { SourceNotice } from '../../sources';
 import type { TrackedMetric } from '../../store/tracker';
 import { resolvePaletteColor, spacing } from '../../theme';
 import { ADD_BUTTON_DIAMETER } from './AddValueButton';
+import { TILE_PADDING } from './gridLayout';
 import { TileFooter } from './TileFooter';
 
-const TILE_PADDING = 14;
 const DIGIT_WIDTH = 15;
 const UNIT_CHARACTER_WIDTH = 9;
 // A longer unit wraps below the value instead of shrinking it.
@@ -68,7 +68,6 @@ export function TileCard({
       <Sparkline
         shape={buildSparklineShape(dailyValues, aggregation)}
         color={resolvePaletteColor(dashboard.color)}
-        height={46}
       />
       <TileFooter reading={reading} notice={notice} />
     </Card>

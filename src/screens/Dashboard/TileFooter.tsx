@@ -22,20 +22,14 @@ function TileChange({
     return <ChangeBadge change={change} />;
   }
   // `+50 since Jan 2` leaves no room for a badge's padding.
-  return (
-    change && (
-      <Text variant="caption" weight="medium">
-        {change.text}
-      </Text>
-    )
-  );
+  return change && <Text variant="caption">{change.text}</Text>;
 }
 
 export function TileFooter({ reading, notice }: TileFooterProps): ReactElement {
   return (
     <View style={styles.footer}>
       <TileChange reading={reading} notice={notice} />
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" style={styles.day}>
         {reading.dayText}
       </Text>
     </View>
@@ -48,8 +42,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignContent: 'center',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.xs,
     minHeight: spacing.xxl,
   },
+  day: { marginLeft: 'auto' },
 });

@@ -2,6 +2,7 @@ import { clampValue } from '@rangeline/core';
 import { spacing } from '../../theme';
 
 export const TILE_GAP = spacing.md;
+export const TILE_PADDING = 14;
 const MIN_TILE_WIDTH = 144;
 const PREFERRED_TILE_WIDTH = 216;
 const MAX_FONT_SCALE = 2;

@@ -11,6 +11,16 @@ import type { TrackedMetric } from '../../store/tracker';
 import { createStylesHook, radii, spacing, useTheme } from '../../theme';
 
 const MIN_READING_WIDTH = 88;
+const DIGIT_WIDTH = 8;
+const BAR_AND_PADDING_WIDTH = 36;
+
+/** A long number widens its reading, and the card wraps it instead of truncating it. */
+function estimateWidth(valueText: string): number {
+  return Math.max(
+    MIN_READING_WIDTH,
+    BAR_AND_PADDING_WIDTH + valueText.length * DIGIT_WIDTH,
+  );
+}
 
 function CardReadingView({
   trackedMetric,
@@ -25,7 +35,7 @@ function CardReadingView({
   const notice = useSourceNotice(metric);
   const currentDate = useCurrentDate();
   const backgroundColor = useTheme().colors[RANGE_STATUS_COLORS[rangeStatus]];
-  const flexBasis = MIN_READING_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = estimateWidth(valueText) * useWindowDimensions().fontScale;
   return (
     <Touchable
       aria-label={[spokenLabel, notice?.label].filter(Boolean).join(', ')}
@@ -50,7 +60,7 @@ function CardReadingView({
           )}
           {notice && <Icon name={notice.icon} color={notice.tone} size={11} />}
         </View>
-        <ValueText valueText={valueText} unit={metric.unit} maxLength={8} />
+        <ValueText valueText={valueText} unit={metric.unit} />
         {summary.current && summary.current.date !== currentDate && (
           <Text variant="caption" color="textMuted">
             {dayText}

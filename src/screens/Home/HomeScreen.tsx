@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollScreen } from '../../components/layout';
 import { useDashboards } from '../../store/hooks';
+import { useRefreshControl } from '../../sync/useRefreshControl';
 import { useIsTablet } from '../../theme';
 import { DashboardView } from '../Dashboard/DashboardView';
 import { SearchButton } from '../Search/SearchButton';
@@ -12,8 +13,9 @@ import { Welcome } from './Welcome';
 
 function PhoneHome(): ReactElement {
   const dashboards = useDashboards();
+  const refreshControl = useRefreshControl();
   return (
-    <ScrollScreen>
+    <ScrollScreen refreshControl={refreshControl}>
       <HomeHeader />
       <StorageAlertBanner />
       {dashboards.length > 0 ? <SearchButton /> : <Welcome />}

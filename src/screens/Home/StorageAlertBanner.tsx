@@ -15,10 +15,7 @@ export function StorageAlertBanner(): ReactElement | null {
     <Banner
       tone="warning"
       message={t('dashboards.unreadableData')}
-      action={{
-        label: t('dashboards.dismiss'),
-        onPress: storageAlert.dismissAlert,
-      }}
+      onDismiss={storageAlert.dismissAlert}
     />
   );
 }
