@@ -2,6 +2,7 @@ export { Badge, type Tone } from './Badge';
 export { Banner } from './Banner';
 export { Button } from './Button';
 export { Card } from './Card';
+export { CardHeading } from './CardHeading';
 export { Divider } from './Divider';
 export { Icon, resolveIconName, type IconName } from './Icon';
 export { IconButton } from './IconButton';

@@ -16,6 +16,24 @@ export const common: Translations['common'] = {
   changeSign: 'Vorzeichen von {{label}} ändern',
   saveFailed:
     'Das konnte nicht gespeichert werden. Gib Speicherplatz frei und versuche es erneut.',
+  renewSubscription: 'Rangeline Plus verlängern',
+  request: {
+    offline: {
+      title: 'Du bist offline',
+      message: 'Verbinde dich mit dem Internet, um diese Liste zu sehen.',
+      lastKnown: 'Du bist offline. Das ist der letzte bekannte Stand.',
+      error:
+        'Du bist offline. Verbinde dich mit dem Internet und versuche es erneut.',
+    },
+    failed: {
+      title: 'Die Liste konnte nicht geladen werden',
+      message:
+        'Rangeline antwortet gerade nicht. Versuche es gleich noch einmal.',
+      lastKnown:
+        'Aktualisieren fehlgeschlagen. Das ist der letzte bekannte Stand.',
+      error: 'Das hat nicht geklappt. Versuche es gleich noch einmal.',
+    },
+  },
   discard: {
     title: 'Änderungen verwerfen?',
     message: 'Deine Eingaben wurden noch nicht gespeichert.',

@@ -13,6 +13,21 @@ export const common = {
   increase: 'Increase {{label}}',
   changeSign: 'Change the sign of {{label}}',
   saveFailed: 'That could not be saved. Free up some storage and try again.',
+  renewSubscription: 'Renew Rangeline Plus',
+  request: {
+    offline: {
+      title: 'You are offline',
+      message: 'Connect to the internet to see this list.',
+      lastKnown: 'You are offline. This is the last known status.',
+      error: 'You are offline. Connect to the internet and try again.',
+    },
+    failed: {
+      title: 'Could not load this list',
+      message: 'Rangeline is not answering right now. Try again in a moment.',
+      lastKnown: 'Could not refresh. This is the last known status.',
+      error: 'That did not work. Try again in a moment.',
+    },
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered has not been saved.',

@@ -1,0 +1,3 @@
+export { ListBanners } from './ListBanners';
+export { ListFallback } from './ListFallback';
+export { useRequest } from './useRequest';
