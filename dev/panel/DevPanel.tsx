@@ -5,6 +5,7 @@ import { ServicesContext } from '../../src/services/ServicesContext';
 import { spacing } from '../../src/theme';
 import type { DevDevice } from './DevDevice';
 import { AccountSection } from './sections/AccountSection';
+import { ConnectionsSection } from './sections/ConnectionsSection';
 import { DataSection } from './sections/DataSection';
 
 interface DevPanelProps {
@@ -24,6 +25,7 @@ export function DevPanel({ device, children }: DevPanelProps): ReactElement {
         {children}
         <DataSection device={device} />
         <AccountSection device={device} />
+        <ConnectionsSection device={device} />
       </ScrollView>
     </ServicesContext>
   );

@@ -1,5 +1,5 @@
 import type { Connection, Provider, Timestamp } from '@rangeline/core';
-import type { RequestFailure } from './connectionsApi';
+import type { RequestFailure } from '../api/requestFailure';
 
 const SLOW_RUN_MS = 10_000;
 // The server syncs hourly, so this is three missed runs.

@@ -11,12 +11,6 @@ import {
 import type { ApiClient } from '../api/ApiClient';
 import { getErrorCode } from '../api/ApiError';
 
-export type RequestFailure = 'offline' | 'failed';
-
-export function classifyFailure(error: unknown): RequestFailure {
-  return getErrorCode(error) === 'offline' ? 'offline' : 'failed';
-}
-
 export async function fetchProviders(api: ApiClient): Promise<Provider[]> {
   const { providers } = await api.requestJson(
     { method: 'GET', url: '/connections' },

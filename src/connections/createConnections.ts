@@ -1,10 +1,10 @@
 import type { Connection } from '@rangeline/core';
 import { createStore, type StoreApi } from 'zustand';
 import type { AccountServices } from '../account/createAccountServices';
+import { classifyFailure } from '../api/requestFailure';
 import type { Unsubscribe } from '../platform/Unsubscribe';
 import type { DeviceServices } from '../services/createDeviceServices';
 import {
-  classifyFailure,
   deleteConnection,
   fetchProviders,
   requestRun,

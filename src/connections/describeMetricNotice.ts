@@ -33,6 +33,7 @@ interface NoticeContext extends ProviderListState, ConnectionContext {
 
 const LINK_PROBLEMS = {
   signedOut: { icon: 'user-slash', repair: 'signIn' },
+  unchecked: { icon: 'clock', repair: 'showConnection' },
   unavailable: { icon: 'link-slash', repair: 'editMetric' },
   denied: { icon: 'lock', repair: 'reconnect' },
   incompatibleUnit: { icon: 'triangle-exclamation', repair: 'chooseUnit' },
@@ -94,7 +95,9 @@ export function describeMetricNotice(
     return describeLinkProblem('signedOut', formatter);
   }
   if (!context.providers) {
-    return null;
+    return context.loadError
+      ? describeLinkProblem('unchecked', formatter)
+      : null;
   }
 
   const reference = parseSourceRef(metric.sourceRef);

@@ -1,11 +1,13 @@
+import { getCompatibleUnits } from '@rangeline/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReading } from '../components/metric/useReading';
 import { ValueText } from '../components/metric/ValueText';
-import { ListRow, Text } from '../components/ui';
+import { ListRow } from '../components/ui';
 import type { TrackedMetric } from '../store/tracker';
+import { ActionRow } from './ActionRow';
 import type { Source } from './Source';
 import { useLinkedMetrics } from './useLinkedMetrics';
 import { useTrackSource } from './useTrackSource';
@@ -51,19 +53,15 @@ function UntrackedRow({ source }: SourceRowProps): ReactElement {
   const { t } = useTranslation();
   const trackSource = useTrackSource();
   if (!source.isLinkable) {
-    return <ListRow title={source.name} subtitle={t('sources.notTracked')} />;
+    const units = getCompatibleUnits(source.unit).join(', ');
+    return <ListRow title={source.name} detail={units} />;
   }
   return (
-    <ListRow
+    <ActionRow
       title={source.name}
       subtitle={t('sources.notTracked')}
       spokenLabel={t('sources.track.title', { name: source.name })}
-      accessory={
-        <Text variant="label" color="accent">
-          {t('sources.track.action')}
-        </Text>
-      }
-      hasChevron={false}
+      actionLabel={t('sources.track.action')}
       onPress={() => trackSource(source)}
     />
   );

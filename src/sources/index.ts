@@ -1,3 +1,4 @@
+export { ActionRow } from './ActionRow';
 export { findCompatibleUnit, getLinkUnit } from './linkUnit';
 export {
   isLinkedTo,

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 import { showToast, useConfirmation } from '../overlay';
+import { useRequest } from '../request';
 import { Button } from '../ui';
-import { useConnectionRequest } from './useConnectionRequest';
 
 interface DisconnectButtonProps {
   providerName: string;
@@ -21,7 +21,7 @@ export function DisconnectButton({
   const { t } = useTranslation();
   const { connections } = useServices();
   const requestConfirmation = useConfirmation();
-  const { isPending, runRequest } = useConnectionRequest();
+  const { isPending, runRequest } = useRequest();
   const action = t('connections.actions.disconnect');
 
   async function confirmDisconnect(): Promise<void> {

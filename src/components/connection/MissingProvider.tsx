@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProviders } from '../../connections/hooks';
+import { useProviderList } from '../../connections/hooks';
+import { useServices } from '../../services/ServicesContext';
+import { ListFallback } from '../request';
 import { Button, StateMessage } from '../ui';
-import { ProviderListFallback } from './ProviderListFallback';
 
 /** The content of a screen whose provider is not in the list, or not yet. */
 export function MissingProvider(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (!useProviders()) {
-    return <ProviderListFallback />;
+  const { refreshProviders } = useServices().connections;
+  const { providers, loadError } = useProviderList();
+  if (!providers) {
+    return <ListFallback loadError={loadError} onRetry={refreshProviders} />;
   }
   return (
     <StateMessage

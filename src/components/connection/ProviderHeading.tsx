@@ -1,55 +1,23 @@
 import type { Provider } from '@rangeline/core';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { sizes, spacing } from '../../theme';
-import { IconTile, resolveIconName, Text } from '../ui';
+import type { ComponentProps, ReactElement } from 'react';
+import { CardHeading, resolveIconName } from '../ui';
 
-const MIN_TEXT_WIDTH = 120;
-
-interface ProviderHeadingProps {
+interface ProviderHeadingProps extends Omit<
+  ComponentProps<typeof CardHeading>,
+  'icon' | 'color'
+> {
   provider: Provider;
-  title: string;
-  subtitle: string;
-  /** Moves below the text when both do not fit. */
-  badge?: ReactNode;
 }
 
 export function ProviderHeading({
-  provider,
-  title,
-  subtitle,
-  badge,
+  provider: { symbol, color },
+  ...headingProps
 }: ProviderHeadingProps): ReactElement {
-  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
-    <View style={styles.row}>
-      <IconTile
-        icon={resolveIconName(provider.symbol)}
-        color={provider.color}
-        size={sizes.touchTarget}
-      />
-      <View style={styles.body}>
-        <View style={[styles.texts, { flexBasis }]}>
-          <Text weight="medium">{title}</Text>
-          <Text variant="caption" color="textMuted">
-            {subtitle}
-          </Text>
-        </View>
-        {badge}
-      </View>
-    </View>
+    <CardHeading
+      icon={resolveIconName(symbol)}
+      color={color}
+      {...headingProps}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  body: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-  },
-  texts: { flexGrow: 1, flexShrink: 1 },
-});

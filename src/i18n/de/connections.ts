@@ -12,20 +12,6 @@ export const connections: Translations['connections'] = {
       'Im Moment gibt es nichts zu verbinden. Neue Dienste erscheinen hier, sobald sie verfügbar sind.',
     action: 'Erneut prüfen',
   },
-  loadError: {
-    offline: {
-      title: 'Du bist offline',
-      message: 'Verbinde dich mit dem Internet, um deine Dienste zu sehen.',
-      lastKnown: 'Du bist offline. Das ist der letzte bekannte Stand.',
-    },
-    failed: {
-      title: 'Dienste konnten nicht geladen werden',
-      message:
-        'Rangeline antwortet gerade nicht. Versuche es gleich noch einmal.',
-      lastKnown:
-        'Aktualisieren fehlgeschlagen. Das ist der letzte bekannte Stand.',
-    },
-  },
   missing: {
     title: 'Dienst nicht verfügbar',
     message:
@@ -36,7 +22,7 @@ export const connections: Translations['connections'] = {
     reconnect: 'Neu verbinden',
     disconnect: 'Trennen',
     syncNow: 'Jetzt abrufen',
-    renew: 'Rangeline Plus verlängern',
+    renew: '$t(common.renewSubscription)',
     signIn: 'Anmelden',
     showConnection: 'Verbindung ansehen',
     editMetric: 'Quelle ändern',
@@ -65,8 +51,8 @@ export const connections: Translations['connections'] = {
   progress: {
     label: 'Fortschritt des Imports',
     starting: 'Die neuesten Werte kommen zuerst',
-    reached_one: 'Zurück bis {{month}} · {{countText}} Wert',
-    reached_other: 'Zurück bis {{month}} · {{countText}} Werte',
+    reached_one: 'Zurück bis {{month}} · {{countText}}\u00A0Wert',
+    reached_other: 'Zurück bis {{month}} · {{countText}}\u00A0Werte',
   },
   problems: {
     slow: '{{name}} antwortet nur langsam. Neue Werte erscheinen, sobald sie da sind.',
@@ -127,6 +113,11 @@ export const connections: Translations['connections'] = {
       message:
         'Diese Kennzahl erhält ihre Werte von einem verbundenen Dienst. Melde dich an, um neue zu bekommen.',
     },
+    unchecked: {
+      label: 'Nicht geprüft',
+      message:
+        'Wir konnten den Dienst hinter dieser Kennzahl nicht prüfen. Vielleicht gibt es neuere Werte.',
+    },
     unavailable: {
       label: 'Keine Quelle',
       message:
@@ -147,6 +138,21 @@ export const connections: Translations['connections'] = {
     title: 'Daten',
     notShared: 'Nicht mit Rangeline geteilt',
     allow: 'Erlauben',
+  },
+  howItWorks: {
+    title: 'So funktioniert es',
+    consent: {
+      title: 'Du wählst, was du teilst',
+      hint: 'Bei {{name}} anmelden und jederzeit wieder trennen',
+    },
+    history: {
+      title: 'Ein Jahr Verlauf',
+      hint: 'Deine Diagramme sind von Anfang an gefüllt',
+    },
+    updates: {
+      title: 'Jede Stunde neue Werte',
+      hint: 'Auf all deinen Geräten, auch bei geschlossener App',
+    },
   },
   activity: {
     title: 'Letzte Aktivität',
@@ -169,10 +175,5 @@ export const connections: Translations['connections'] = {
       'Rangeline gibt den Zugriff ab, und es kommen keine neuen Werte mehr. Deine bisherigen Werte bleiben erhalten.',
     done: '{{name}} ist getrennt.',
   },
-  requestError: {
-    rateLimited: '{{name}} bittet uns, mit dem nächsten Abruf zu warten.',
-    offline:
-      'Du bist offline. Verbinde dich mit dem Internet und versuche es erneut.',
-    failed: 'Das hat nicht geklappt. Versuche es gleich noch einmal.',
-  },
+  syncDeferred: '{{name}} bittet uns, mit dem nächsten Abruf zu warten.',
 };

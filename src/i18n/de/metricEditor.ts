@@ -17,9 +17,9 @@ export const metricEditor: Translations['metricEditor'] = {
     sum: 'Summe',
     avg: 'Mittel',
     examples: {
-      last: 'Der letzte zählt. Erst 75, dann 74 gewogen: Der Tag zeigt 74.',
-      sum: 'Sie werden addiert. Erst 250, dann 500 getrunken: Der Tag zeigt 750.',
-      avg: 'Sie werden gemittelt. Stimmung erst 6, dann 8: Der Tag zeigt 7.',
+      last: 'Erst 75, dann 74 gewogen: Der Tag zeigt 74.',
+      sum: 'Erst 250, dann 500 getrunken: Der Tag zeigt 750.',
+      avg: 'Stimmung erst 6, dann 8: Der Tag zeigt 7.',
     },
   },
   rangeMin: 'Ziel von',

@@ -10,18 +10,6 @@ export const connections = {
       'There is nothing to connect right now. New services appear here as soon as they are available.',
     action: 'Check again',
   },
-  loadError: {
-    offline: {
-      title: 'You are offline',
-      message: 'Connect to the internet to see your services.',
-      lastKnown: 'You are offline. This is the last known status.',
-    },
-    failed: {
-      title: 'Could not load your services',
-      message: 'Rangeline is not answering right now. Try again in a moment.',
-      lastKnown: 'Could not refresh. This is the last known status.',
-    },
-  },
   missing: {
     title: 'Service not available',
     message:
@@ -32,7 +20,7 @@ export const connections = {
     reconnect: 'Reconnect',
     disconnect: 'Disconnect',
     syncNow: 'Sync now',
-    renew: 'Renew Rangeline Plus',
+    renew: '$t(common.renewSubscription)',
     signIn: 'Sign in',
     showConnection: 'View connection',
     editMetric: 'Change source',
@@ -58,8 +46,8 @@ export const connections = {
   progress: {
     label: 'Import progress',
     starting: 'Starting with the newest values',
-    reached_one: 'Back to {{month}} · {{countText}} value',
-    reached_other: 'Back to {{month}} · {{countText}} values',
+    reached_one: 'Back to {{month}} · {{countText}}\u00A0value',
+    reached_other: 'Back to {{month}} · {{countText}}\u00A0values',
   },
   problems: {
     slow: '{{name}} is slow to answer. New values appear as soon as it does.',
@@ -116,6 +104,11 @@ export const connections = {
       message:
         'This metric gets its values from a connected service. Sign in to receive new ones.',
     },
+    unchecked: {
+      label: 'Not checked',
+      message:
+        'We could not check the service behind this metric. There may be newer values.',
+    },
     unavailable: {
       label: 'No source',
       message:
@@ -136,6 +129,21 @@ export const connections = {
     title: 'Data',
     notShared: 'Not shared with Rangeline',
     allow: 'Allow',
+  },
+  howItWorks: {
+    title: 'How it works',
+    consent: {
+      title: 'You choose what to share',
+      hint: 'Sign in at {{name}}, and disconnect any time',
+    },
+    history: {
+      title: 'A year of history',
+      hint: 'Your charts are full from the start',
+    },
+    updates: {
+      title: 'New values every hour',
+      hint: 'On all your devices, even while the app is closed',
+    },
   },
   activity: {
     title: 'Recent activity',
@@ -158,9 +166,5 @@ export const connections = {
       'Rangeline gives up its access and no new values arrive. The values you already have stay.',
     done: '{{name}} is disconnected.',
   },
-  requestError: {
-    rateLimited: '{{name}} asked us to wait before the next sync.',
-    offline: 'You are offline. Connect to the internet and try again.',
-    failed: 'That did not work. Try again in a moment.',
-  },
+  syncDeferred: '{{name}} asked us to wait before the next sync.',
 };

@@ -15,9 +15,9 @@ export const metricEditor = {
     sum: 'Sum',
     avg: 'Average',
     examples: {
-      last: 'The latest one counts. Weigh 75, then 74: the day shows 74.',
-      sum: 'They add up. Drink 250, then 500: the day shows 750.',
-      avg: 'They are averaged. Rate your mood 6, then 8: the day shows 7.',
+      last: 'Weigh 75, then 74: the day shows 74.',
+      sum: 'Drink 250, then 500: the day shows 750.',
+      avg: 'Rate your mood 6, then 8: the day shows 7.',
     },
   },
   rangeMin: 'Target from',

@@ -39,7 +39,7 @@ export function FailureView({
       >
         {failure === 'subscriptionEnded' ? (
           <Button
-            label={t('connections.actions.renew')}
+            label={t('common.renewSubscription')}
             onPress={() => navigation.dispatch(StackActions.replace('Paywall'))}
           />
         ) : (

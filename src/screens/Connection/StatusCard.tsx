@@ -1,19 +1,18 @@
 import type { Provider } from '@rangeline/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   ConnectButton,
   DisconnectButton,
+  ImportProgressBar,
   ProviderHeading,
 } from '../../components/connection';
-import { Banner, Card, ProgressBar } from '../../components/ui';
+import { Banner, Card } from '../../components/ui';
 import { useConnectionDescription } from '../../connections/hooks';
 import { spacing } from '../../theme';
 import { SyncNowButton } from './SyncNowButton';
 
 export function StatusCard({ provider }: { provider: Provider }): ReactElement {
-  const { t } = useTranslation();
   const { name, color, connection } = provider;
   const { state, tone, icon, headline, summary, problem } =
     useConnectionDescription(provider);
@@ -25,13 +24,7 @@ export function StatusCard({ provider }: { provider: Provider }): ReactElement {
         title={headline}
         subtitle={summary}
       />
-      {connection?.importProgress && (
-        <ProgressBar
-          label={t('connections.progress.label')}
-          fraction={connection.importProgress.fraction}
-          color={color}
-        />
-      )}
+      <ImportProgressBar provider={provider} />
       {problem && <Banner tone={tone} icon={icon} message={problem.message} />}
       {connection && (
         <View style={styles.buttons}>
@@ -39,7 +32,7 @@ export function StatusCard({ provider }: { provider: Provider }): ReactElement {
             <ConnectButton
               provider={provider}
               isCompact
-              style={styles.button}
+              style={canSync ? styles.wideButton : styles.button}
             />
           )}
           {canSync && (
@@ -63,4 +56,5 @@ export function StatusCard({ provider }: { provider: Provider }): ReactElement {
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, minWidth: '48%' },
+  wideButton: { width: '100%' },
 });

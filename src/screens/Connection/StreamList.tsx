@@ -6,8 +6,8 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow, SectionHeader, Text } from '../../components/ui';
-import { SourceRow, useSource } from '../../sources';
+import { ListCard, SectionHeader } from '../../components/ui';
+import { ActionRow, SourceRow, useSource } from '../../sources';
 
 interface StreamRowProps {
   provider: Provider;
@@ -27,16 +27,11 @@ function StreamRow({
 
   const action = t('connections.data.allow');
   return (
-    <ListRow
+    <ActionRow
       title={name}
       subtitle={t('connections.data.notShared')}
       spokenLabel={t('connections.actions.spoken', { action, name })}
-      accessory={
-        <Text variant="label" color="accent">
-          {action}
-        </Text>
-      }
-      hasChevron={false}
+      actionLabel={action}
       onPress={() => navigation.navigate('Authorization', { providerId })}
     />
   );

@@ -2,8 +2,8 @@ import type { Connection } from '@rangeline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useConnectionRequest } from '../../components/connection';
 import { showToast } from '../../components/overlay';
+import { useRequest } from '../../components/request';
 import { Button } from '../../components/ui';
 import { useProviderList } from '../../connections/hooks';
 import { useServices } from '../../services/ServicesContext';
@@ -22,14 +22,14 @@ export function SyncNowButton({
   const { t } = useTranslation();
   const { connections } = useServices();
   const { loadError } = useProviderList();
-  const { isPending, runRequest } = useConnectionRequest();
+  const { isPending, runRequest } = useRequest();
   const isRunning = connection.currentRun !== null && !loadError;
 
   async function syncConnection(): Promise<void> {
     const { currentRun, errorCode } =
       await connections.syncConnection(connection);
     if (!currentRun && errorCode === 'rate_limited') {
-      const message = t('connections.requestError.rateLimited', { name });
+      const message = t('connections.syncDeferred', { name });
       showToast({ tone: 'textMuted', message });
     }
   }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import {
   ConnectButton,
   DisconnectButton,
+  ImportProgressBar,
   ProviderHeading,
 } from '../../components/connection';
 import { Badge, Banner, Card, Touchable } from '../../components/ui';
@@ -34,9 +35,10 @@ export function ConnectionCard({
           provider={provider}
           title={name}
           subtitle={summary}
-          badge={<Badge label={badgeLabel} tone={tone} />}
+          accessory={<Badge label={badgeLabel} tone={tone} />}
         />
       </Touchable>
+      <ImportProgressBar provider={provider} />
       {problem && <Banner tone={tone} icon={icon} message={problem.message} />}
       {problem?.repair === 'reconnect' && (
         <ConnectButton provider={provider} isCompact />

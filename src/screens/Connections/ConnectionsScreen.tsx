@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccessLevel } from '../../account/hooks';
-import { ProviderListFallback } from '../../components/connection';
 import { ScreenHeader, ScrollScreen } from '../../components/layout';
+import { ListFallback } from '../../components/request';
 import { IconButton } from '../../components/ui';
-import { useProviders } from '../../connections/hooks';
+import { useProviderList } from '../../connections/hooks';
 import { useServices } from '../../services/ServicesContext';
 import { useRefreshControl } from '../../sync/useRefreshControl';
 import { ProviderList } from './ProviderList';
@@ -13,7 +13,7 @@ export function ConnectionsScreen(): ReactElement {
   const { t } = useTranslation();
   const { refreshProviders } = useServices().connections;
   const refreshControl = useRefreshControl(refreshProviders);
-  const providers = useProviders();
+  const { providers, loadError } = useProviderList();
   const isExpired = useAccessLevel() === 'expired';
   const [isEditing, setIsEditing] = useState(false);
   const canEdit = !isExpired && providers?.some(({ connection }) => connection);
@@ -42,10 +42,11 @@ export function ConnectionsScreen(): ReactElement {
       {providers ? (
         <ProviderList
           providers={providers}
+          loadError={loadError}
           canDisconnect={isEditing || isExpired}
         />
       ) : (
-        <ProviderListFallback />
+        <ListFallback loadError={loadError} onRetry={refreshProviders} />
       )}
     </ScrollScreen>
   );

@@ -2,33 +2,28 @@ import type { Provider } from '@rangeline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AccountBanners, RefreshButton } from '../../components/connection';
-import { SectionHeader, StateMessage, Text } from '../../components/ui';
+import type { RequestFailure } from '../../api/requestFailure';
+import { ListBanners } from '../../components/request';
+import { SectionHeader, Text } from '../../components/ui';
 import { spacing } from '../../theme';
 import { AvailableProviderCard } from './AvailableProviderCard';
 import { ConnectionCard } from './ConnectionCard';
+import { NoProvidersMessage } from './NoProvidersMessage';
 
 interface ProviderListProps {
   providers: Provider[];
+  loadError: RequestFailure | null;
   canDisconnect: boolean;
 }
 
 export function ProviderList({
   providers,
+  loadError,
   canDisconnect,
 }: ProviderListProps): ReactElement {
   const { t } = useTranslation();
   if (providers.length === 0) {
-    return (
-      <StateMessage
-        icon="link"
-        color="teal"
-        title={t('connections.empty.title')}
-        message={t('connections.empty.message')}
-      >
-        <RefreshButton label={t('connections.empty.action')} />
-      </StateMessage>
-    );
+    return <NoProvidersMessage />;
   }
 
   const connectedProviders = providers.filter(({ connection }) => connection);
@@ -38,7 +33,10 @@ export function ProviderList({
       <Text color="textMuted" style={styles.intro}>
         {t('connections.intro')}
       </Text>
-      <AccountBanners />
+      <ListBanners
+        loadError={loadError}
+        expiredMessage={t('connections.problems.paused')}
+      />
       {connectedProviders.map(provider => (
         <ConnectionCard
           key={provider.id}

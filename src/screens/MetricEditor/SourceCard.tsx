@@ -43,7 +43,11 @@ export function SourceCard({ editor }: { editor: MetricEditor }): ReactElement {
           onChange={selectKind}
         />
         {values.source !== 'manual' && (
-          <SourcePicker kind={values.source} editor={editor} />
+          <SourcePicker
+            key={values.source}
+            kind={values.source}
+            editor={editor}
+          />
         )}
       </Field>
       {editor.source && <LinkSettings source={editor.source} editor={editor} />}

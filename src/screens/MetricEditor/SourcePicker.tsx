@@ -57,9 +57,11 @@ export function SourcePicker(props: SourcePickerProps): ReactElement {
   const { kind, editor } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const linkableSources = useSources().filter(
     source => source.kind === kind && source.isLinkable,
+  );
+  const [isDialogOpen, setIsDialogOpen] = useState(
+    editor.values.sourceRef === null && linkableSources.length > 0,
   );
 
   function openPicker(): void {

@@ -1,0 +1,69 @@
+import { NOW } from '../../../test/builders';
+import {
+  buildLinkedMetric,
+  buildProvider,
+  IMPORTING,
+  REVOKED,
+  UNAVAILABLE,
+} from '../../../test/connectionBuilders';
+import { createTestFormatter } from '../../../test/createTestFormatter';
+import { describeMetricNotice } from '../describeMetricNotice';
+
+const formatter = createTestFormatter();
+
+function describeNotice({ metric = {}, connection = {}, ...context }) {
+  return describeMetricNotice(
+    buildLinkedMetric(metric),
+    {
+      providers: [buildProvider(connection)],
+      checkedAt: NOW,
+      loadError: null,
+      isSignedIn: true,
+      hasSubscription: true,
+      ...context,
+    },
+    formatter,
+  );
+}
+
+it.each([
+  ['Access ended', 'reconnect', { connection: REVOKED }],
+  ['Problem', 'showConnection', { connection: UNAVAILABLE }],
+  ['Disconnected', 'connect', { connection: null }],
+  ['Paused', 'renew', { hasSubscription: false }],
+  ['Signed out', 'signIn', { isSignedIn: false }],
+  ['Not shared', 'reconnect', { connection: { deniedStreamKeys: ['weight'] } }],
+  ['No source', 'editMetric', { providers: [] }],
+  ['Check unit', 'chooseUnit', { metric: { unit: 'km' } }],
+  ['Not checked', 'showConnection', { providers: null, loadError: 'failed' }],
+  [
+    'Not current',
+    'showConnection',
+    { loadError: 'offline', checkedAt: '2027-01-10T09:41:00.000Z' },
+  ],
+])('marks a metric "%s" with the repair %s', (label, repair, scenario) => {
+  expect(describeNotice(scenario)).toMatchObject({ label, repair });
+});
+
+it.each([
+  ['its connection is active', {}],
+  ['it is manual', { metric: { source: 'manual' }, isSignedIn: false }],
+  ['the list is still loading', { providers: null }],
+  [
+    'another stream is not shared',
+    { connection: { deniedStreamKeys: ['steps'] } },
+  ],
+  [
+    'another metric has an incompatible unit',
+    { connection: { ...UNAVAILABLE, errorCode: 'incompatible_unit' } },
+  ],
+])('does not mark a metric when %s', (_, scenario) => {
+  expect(describeNotice(scenario)).toBeNull();
+});
+
+it('reports the progress of a running import', () => {
+  expect(describeNotice({ connection: IMPORTING })).toMatchObject({
+    message: 'Importing history from Demo Scale',
+    progressFraction: 0.78,
+  });
+});
