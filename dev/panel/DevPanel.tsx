@@ -7,6 +7,7 @@ import type { DevDevice } from './DevDevice';
 import { AccountSection } from './sections/AccountSection';
 import { ConnectionsSection } from './sections/ConnectionsSection';
 import { DataSection } from './sections/DataSection';
+import { HealthSection } from './sections/HealthSection';
 
 interface DevPanelProps {
   device: DevDevice;
@@ -26,6 +27,7 @@ export function DevPanel({ device, children }: DevPanelProps): ReactElement {
         <DataSection device={device} />
         <AccountSection device={device} />
         <ConnectionsSection device={device} />
+        <HealthSection device={device} />
       </ScrollView>
     </ServicesContext>
   );

@@ -4,6 +4,7 @@ import { createNativeClipboard } from './clipboard/createNativeClipboard';
 import { systemClock } from './clock/systemClock';
 import { NativeDateTimePicker } from './dateTimePicker/NativeDateTimePicker';
 import { createNativeHaptics } from './haptics/createNativeHaptics';
+import { createNativeHealthStore } from './health/createNativeHealthStore';
 import { createNativeKeystore } from './keystore/createNativeKeystore';
 import { createNativeLifecycle } from './lifecycle/createNativeLifecycle';
 import { createNativeLinks } from './links/createNativeLinks';
@@ -26,7 +27,7 @@ export function createNativePlatform(apiBaseUrl: string): Platform {
     keystore: createNativeKeystore(),
     billing: createNativeBilling(),
     notifications: { getInitialUrl: async () => null, onUrl: () => () => {} },
-    health: {},
+    health: createNativeHealthStore(),
     widgets: createNativeWidgets(),
     files: {},
     clipboard: createNativeClipboard(),

@@ -7,6 +7,10 @@ import {
   createConnections,
   type Connections,
 } from '../connections/createConnections';
+import {
+  createHealthImport,
+  type HealthImport,
+} from '../health/createHealthImport';
 import type { Platform } from '../platform/Platform';
 import type { Unsubscribe } from '../platform/Unsubscribe';
 import { startWidgetRefresh } from '../widgets/startWidgetRefresh';
@@ -18,6 +22,7 @@ import {
 /** One app instance's state and logic, without its UI. */
 export interface Services extends DeviceServices, AccountServices {
   connections: Connections;
+  healthImport: HealthImport;
 }
 
 /** Reads storage and starts nothing, so it is safe to call during rendering. */
@@ -28,6 +33,7 @@ export function createServices(platform: Platform): Services {
   return {
     ...base,
     connections: createConnections(base),
+    healthImport: createHealthImport(device),
   };
 }
 
@@ -40,6 +46,7 @@ export function startServices(services: Services): Unsubscribe {
     startWidgetRefresh(services),
     startAccountServices(services),
     services.connections.start(),
+    services.healthImport.start(),
   ];
   return () => stopFunctions.forEach(stopService => stopService());
 }

@@ -1,9 +1,16 @@
+import { useMemo } from 'react';
 import { useServiceSources } from '../connections/useServiceSources';
+import { useHealthSources } from '../health/useHealthSources';
 import type { Source } from './Source';
 
 /** Every known source of both kinds, also those that cannot be linked now. */
 export function useSources(): Source[] {
-  return useServiceSources();
+  const healthSources = useHealthSources();
+  const serviceSources = useServiceSources();
+  return useMemo(
+    () => [...healthSources, ...serviceSources],
+    [healthSources, serviceSources],
+  );
 }
 
 export function useSource(

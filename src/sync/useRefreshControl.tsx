@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { useServices } from '../services/ServicesContext';
 import { useTheme } from '../theme';
 import { useManualSync } from './useManualSync';
 
@@ -8,12 +9,17 @@ export function useRefreshControl(
   refreshScreen?: () => Promise<unknown>,
 ): ReactElement<RefreshControlProps> {
   const { colors } = useTheme();
+  const { healthImport } = useServices();
   const syncManually = useManualSync();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshData(): Promise<void> {
     setIsRefreshing(true);
-    await Promise.allSettled([syncManually(), refreshScreen?.()]);
+    await Promise.allSettled([
+      syncManually(),
+      healthImport.importAll(),
+      refreshScreen?.(),
+    ]);
     setIsRefreshing(false);
   }
 

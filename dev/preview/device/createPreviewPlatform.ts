@@ -20,6 +20,8 @@ import { PreviewDateTimePicker } from './dateTimePicker/PreviewDateTimePicker';
 import type { PreviewStorage } from './openPreviewStorage';
 import { PreviewWebView } from './PreviewWebView';
 
+const HEALTH_READ_DELAY_MS = 80;
+
 export type PreviewPlatform = Platform & PreviewDevice['fakes'];
 
 /** The app is in the background while its tab is hidden. */
@@ -50,7 +52,7 @@ export function createPreviewPlatform(
     keystore: createFakeKeystore(storage.system),
     billing: createFakeBilling(clock, storage.system),
     notifications: createFakeNotifications(clock),
-    health: createFakeHealthStore(clock),
+    health: createFakeHealthStore(clock, storage.system, HEALTH_READ_DELAY_MS),
     widgets: createFakeWidgets(),
     files: createFakeFiles(),
     clipboard: { copyText: text => navigator.clipboard.writeText(text) },

@@ -1,1 +1,5 @@
-export const healthRoutes = {};
+import { HealthImportScreen } from '../../screens/HealthImport/HealthImportScreen';
+
+export const healthRoutes = {
+  HealthImport: { screen: HealthImportScreen, linking: 'health' },
+};

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScreenHeader, ScrollScreen } from '../../components/layout';
 import { ListCard } from '../../components/ui';
 import { ConnectionsRow } from '../Connections/ConnectionsRow';
+import { HealthImportRow } from '../HealthImport/HealthImportRow';
 import { WidgetsRow } from '../Widgets/WidgetsRow';
 import { AccountCard } from '../Account/AccountCard';
 import { AppearanceRow } from './AppearanceRow';
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactElement {
       <AccountCard />
       <ListCard>
         <ConnectionsRow />
+        <HealthImportRow />
       </ListCard>
       <ListCard>
         <LanguageRow />
