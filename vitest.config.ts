@@ -5,7 +5,7 @@ export default defineConfig({
   test: {
     globals: true,
     include: ['{core,server,dev,test}/**/*.test.ts'],
-    exclude: ['**/node_modules/**', 'test/e2e/**', 'test/acceptance/**'],
+    exclude: ['**/node_modules/**', 'test/e2e/**'],
     // Keeps the test servers' pools within PostgreSQL's default 100 connections.
     maxWorkers: 3,
     testTimeout: 60_000,

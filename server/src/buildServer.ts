@@ -8,6 +8,7 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import { registerAccountRoutes } from './account/routes';
+import { registerAssistantRoutes } from './assistant';
 import { registerAuthRoutes } from './auth/routes';
 import { registerConnectionRoutes } from './connections';
 import type { ServerDependencies } from './dependencies';
@@ -55,5 +56,6 @@ export async function buildServer(
   registerSubscriptionRoutes(app, dependencies);
   registerSyncRoutes(app, dependencies);
   registerConnectionRoutes(app, dependencies);
+  await registerAssistantRoutes(app, dependencies);
   return app;
 }

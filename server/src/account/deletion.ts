@@ -4,7 +4,7 @@ import type { DatabaseTransaction } from '../database/database';
 import type { ServerDependencies } from '../dependencies';
 import { withAccountLock } from './accountLock';
 
-const DATA_TABLES = [...TABLE_NAMES, 'sessions'] as const;
+const DATA_TABLES = [...TABLE_NAMES, 'sessions', 'assistantTokens'] as const;
 
 /** Revokes at the providers after the commit, so that the lock spans no HTTP call. */
 async function deleteWithConnections(

@@ -13,7 +13,7 @@ declare module 'fastify' {
 }
 
 /** An `onRequest` hook, so that the body of a refused request is never parsed. */
-type Guard = (request: FastifyRequest) => Promise<void>;
+export type Guard = (request: FastifyRequest) => Promise<void>;
 
 export function requireSession({ database, clock }: ServerDependencies): Guard {
   return async request => {

@@ -7,6 +7,7 @@ import type {
   Timestamp,
 } from '@rangeline/core';
 import type { Generated } from 'kysely';
+import type { AssistantTables } from '../assistant';
 import type { ConnectionTables } from '../connections';
 
 interface AccountsTable {
@@ -52,7 +53,7 @@ interface SyncColumns {
   syncVersion: number;
 }
 
-export interface Tables extends ConnectionTables {
+export interface Tables extends ConnectionTables, AssistantTables {
   accounts: AccountsTable;
   signInCodes: SignInCodesTable;
   sessions: SessionsTable;
