@@ -71,7 +71,7 @@ export function createSignIn({
       }
     },
     async signOut() {
-      const token = await session.getToken();
+      const token = await session.getToken().catch(() => null);
       await session.endSession();
       if (token !== null) {
         revokeToken(token);

@@ -24,6 +24,7 @@ export const account: Translations['account'] = {
   signOut: {
     action: 'Abmelden',
     title: 'Abmelden?',
+    confirm: 'Dieses Gerät abmelden',
     message:
       'Sync wird beendet. Deine Daten bleiben auf diesem Gerät und in deinem Konto.',
     unsyncedMessage_one:

@@ -21,6 +21,7 @@ export const account = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
+    confirm: 'Sign out of this device',
     message: 'Sync stops. Your data stays on this device and in your account.',
     unsyncedMessage_one:
       'One change has not reached your account yet. It stays on this device, with the rest of your data, and is uploaded when you sign in again.',

@@ -21,7 +21,7 @@ export function SignOutRow(): ReactElement {
               number: formatNumber(count),
             })
           : t('account.signOut.message'),
-      confirmLabel: t('account.signOut.action'),
+      confirmLabel: t('account.signOut.confirm'),
     });
     if (isConfirmed) {
       await signIn.signOut().catch(() => {
