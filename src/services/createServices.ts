@@ -4,6 +4,10 @@ import {
   type AccountServices,
 } from '../account/createAccountServices';
 import {
+  createAssistantTokens,
+  type AssistantTokens,
+} from '../assistant/createAssistantTokens';
+import {
   createConnections,
   type Connections,
 } from '../connections/createConnections';
@@ -21,6 +25,7 @@ import {
 
 /** One app instance's state and logic, without its UI. */
 export interface Services extends DeviceServices, AccountServices {
+  assistantTokens: AssistantTokens;
   connections: Connections;
   healthImport: HealthImport;
 }
@@ -32,6 +37,7 @@ export function createServices(platform: Platform): Services {
   const base = { ...device, ...account };
   return {
     ...base,
+    assistantTokens: createAssistantTokens(account),
     connections: createConnections(base),
     healthImport: createHealthImport(device),
   };

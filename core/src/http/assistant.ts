@@ -33,7 +33,7 @@ export const tokenRequestSchema = z.object({
   expiresAt: makeOptional(timestampSchema),
 });
 
-const assistantTokenSchema = tokenRequestSchema.extend({
+export const assistantTokenSchema = tokenRequestSchema.extend({
   id: idSchema,
   createdAt: timestampSchema,
   lastUsedAt: timestampSchema.nullable(),

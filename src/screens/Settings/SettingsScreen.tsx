@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenHeader, ScrollScreen } from '../../components/layout';
 import { ListCard } from '../../components/ui';
+import { AiAccessRow } from '../AiAccess/AiAccessRow';
 import { ConnectionsRow } from '../Connections/ConnectionsRow';
 import { HealthImportRow } from '../HealthImport/HealthImportRow';
 import { WidgetsRow } from '../Widgets/WidgetsRow';
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
       <ListCard>
         <ConnectionsRow />
         <HealthImportRow />
+        <AiAccessRow />
       </ListCard>
       <ListCard>
         <LanguageRow />

@@ -1,0 +1,28 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+import { useAccountState } from '../account/hooks';
+import { useServices } from '../services/ServicesContext';
+import type { TokenListState } from './createAssistantTokens';
+
+/** Refreshes when the screen gets the focus, the app returns from an assistant, or the network changes. */
+export function useTokenList(): TokenListState {
+  const { assistantTokens, platform } = useServices();
+  const { store, refreshTokens } = assistantTokens;
+  const userId = useAccountState().account?.userId;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!userId) {
+        return;
+      }
+      refreshTokens();
+      const stopFunctions = [
+        platform.lifecycle.onForeground(refreshTokens),
+        platform.network.onChange(refreshTokens),
+      ];
+      return () => stopFunctions.forEach(stopListening => stopListening());
+    }, [userId, platform, refreshTokens]),
+  );
+  return useStore(store);
+}
