@@ -1,7 +1,12 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { ListRow, Text } from '../components/ui';
 
-interface ActionRowProps {
+export type RowIconProps = Pick<
+  ComponentProps<typeof ListRow>,
+  'icon' | 'iconColor'
+>;
+
+interface ActionRowProps extends RowIconProps {
   title: string;
   subtitle: string;
   actionLabel: string;

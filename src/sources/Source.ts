@@ -17,6 +17,8 @@ export interface Source extends SourceDefaults {
   sourceRef: string;
   /** The name of the service or of the health store. */
   originName: string;
+  /** What one value of the source is, where its name does not say. */
+  hint?: string;
   icon: IconName;
   color: PaletteColor;
   /** Absent when the good direction depends on the user. */

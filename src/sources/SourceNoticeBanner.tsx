@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Card, Icon, ProgressBar, Text } from '../components/ui';
 import { spacing } from '../theme';
-import { useSourceNotice } from './useSourceNotice';
+import { useDetailNotice } from './useSourceNotice';
 
 /** The progress of the metric's import, or its problem with a link to the repair. */
 export function SourceNoticeBanner({
@@ -11,7 +11,7 @@ export function SourceNoticeBanner({
 }: {
   metric: Metric;
 }): ReactElement | null {
-  const notice = useSourceNotice(metric);
+  const notice = useDetailNotice(metric);
   if (!notice) {
     return null;
   }

@@ -7,17 +7,24 @@ import { useReading } from '../components/metric/useReading';
 import { ValueText } from '../components/metric/ValueText';
 import { ListRow } from '../components/ui';
 import type { TrackedMetric } from '../store/tracker';
-import { ActionRow } from './ActionRow';
+import { ActionRow, type RowIconProps } from './ActionRow';
 import type { Source } from './Source';
 import { useLinkedMetrics } from './useLinkedMetrics';
 import { useTrackSource } from './useTrackSource';
 
 interface SourceRowProps {
   source: Source;
+  /** For sources with different icons; a service's streams share one. */
+  hasIcon?: boolean;
 }
 
-function LinkedMetricRow({
+function getIconProps({ source, hasIcon }: SourceRowProps): RowIconProps {
+  return hasIcon ? { icon: source.icon, iconColor: source.color } : {};
+}
+
+export function LinkedMetricRow({
   source,
+  hasIcon,
   trackedMetric,
 }: SourceRowProps & { trackedMetric: TrackedMetric }): ReactElement {
   const { t } = useTranslation();
@@ -35,6 +42,7 @@ function LinkedMetricRow({
   );
   return (
     <ListRow
+      {...getIconProps({ source, hasIcon })}
       title={source.name}
       subtitle={subtitle}
       accessory={
@@ -49,7 +57,7 @@ function LinkedMetricRow({
   );
 }
 
-function UntrackedRow({ source }: SourceRowProps): ReactElement {
+function UntrackedRow({ source, hasIcon }: SourceRowProps): ReactElement {
   const { t } = useTranslation();
   const trackSource = useTrackSource();
   if (!source.isLinkable) {
@@ -58,8 +66,9 @@ function UntrackedRow({ source }: SourceRowProps): ReactElement {
   }
   return (
     <ActionRow
+      {...getIconProps({ source, hasIcon })}
       title={source.name}
-      subtitle={t('sources.notTracked')}
+      subtitle={source.hint ?? t('sources.notTracked')}
       spokenLabel={t('sources.track.title', { name: source.name })}
       actionLabel={t('sources.track.action')}
       onPress={() => trackSource(source)}
@@ -68,10 +77,10 @@ function UntrackedRow({ source }: SourceRowProps): ReactElement {
 }
 
 /** The metrics that are linked to `source`, or the offer to track it. */
-export function SourceRow({ source }: SourceRowProps): ReactElement {
+export function SourceRow({ source, hasIcon }: SourceRowProps): ReactElement {
   const linkedMetrics = useLinkedMetrics(source);
   if (linkedMetrics.length === 0) {
-    return <UntrackedRow source={source} />;
+    return <UntrackedRow source={source} hasIcon={hasIcon} />;
   }
   return (
     <>
@@ -79,6 +88,7 @@ export function SourceRow({ source }: SourceRowProps): ReactElement {
         <LinkedMetricRow
           key={trackedMetric.metric.id}
           source={source}
+          hasIcon={hasIcon}
           trackedMetric={trackedMetric}
         />
       ))}
