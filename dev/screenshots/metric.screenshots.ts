@@ -1,4 +1,9 @@
-import { buildDashboard, buildMetric, METRIC_ID } from '../../test/builders';
+import {
+  buildDailyEntries,
+  buildDashboard,
+  buildMetric,
+  METRIC_ID,
+} from '../../test/builders';
 import type { Device } from '../../test/e2e/harness';
 import { SAMPLE_IDS } from '../sampleData';
 import { test } from './harness';
@@ -47,6 +52,32 @@ test('charts', async ({ openDevice, saveScreenshot }) => {
     await device.openLink(`metrics/${SAMPLE_IDS[name]}`);
     await saveScreenshot(device, `chart-${name}`);
   }
+});
+
+test('equal values and one value', async ({
+  openDevice,
+  saveScreenshot,
+  t,
+}) => {
+  const device = await openDevice({
+    dataSet: 'empty',
+    rows: {
+      dashboards: [buildDashboard()],
+      metrics: [buildMetric()],
+      entries: buildDailyEntries([
+        72.4,
+        null,
+        72.4,
+        ...Array(12).fill(null),
+        72.4,
+      ]),
+    },
+    path: `metrics/${METRIC_ID}`,
+  });
+  await saveScreenshot(device, 'chart-equal-values');
+
+  await device.selectOption(t('metricDetail.period.spoken.7D'));
+  await saveScreenshot(device, 'chart-one-value');
 });
 
 test('empty and removed', async ({ openDevice, saveScreenshot }) => {

@@ -14,7 +14,7 @@ export type ChartPeriod = (typeof CHART_PERIODS)[number];
 
 const PERIOD_DAYS = { '7D': 7, '30D': 30, '90D': 90, '1Y': 365 };
 
-export interface PeriodValues {
+interface PeriodValues {
   startDate: LocalDate;
   endDate: LocalDate;
   /** Newest first. */

@@ -13,6 +13,7 @@ import {
   type IconName,
   type Tone,
 } from '../ui';
+import type { TextProps } from '../ui/Text';
 import { describeMilestone, type MilestoneState } from './describeMilestone';
 
 const STATE_BADGES: Record<MilestoneState, { tone: Tone; icon: IconName }> = {
@@ -21,6 +22,17 @@ const STATE_BADGES: Record<MilestoneState, { tone: Tone; icon: IconName }> = {
   achieved: { tone: 'success', icon: 'trophy' },
   missed: { tone: 'danger', icon: 'xmark' },
 };
+
+function ScaleText(props: TextProps): ReactElement {
+  return (
+    <Text
+      variant="caption"
+      color="textMuted"
+      style={styles.scaleText}
+      {...props}
+    />
+  );
+}
 
 interface MilestoneCardProps {
   trackedMetric: TrackedMetric;
@@ -63,12 +75,10 @@ export function MilestoneCard({
         }
         color={state === 'missed' ? 'neutral' : dashboardColor}
       />
-      <View style={styles.row}>
-        {description.scaleTexts.map(text => (
-          <Text key={text} variant="caption" color="textMuted">
-            {text}
-          </Text>
-        ))}
+      <View style={styles.scale}>
+        <ScaleText>{description.startText}</ScaleText>
+        <ScaleText align="center">{description.expectedText}</ScaleText>
+        <ScaleText align="right">{description.targetText}</ScaleText>
       </View>
     </Card>
   );
@@ -94,9 +104,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
   texts: { flexGrow: 1, flexBasis: 130 },
+  scale: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  scaleText: { flexShrink: 1 },
 });

@@ -17,8 +17,10 @@ interface MilestoneDescription {
   title: string;
   /** The projected date, the remaining difference or the outcome. */
   subtitle: string;
-  /** The start value, the expected value while it is active, and the target. */
-  scaleTexts: string[];
+  startText: string;
+  /** Null once the milestone has ended. */
+  expectedText: string | null;
+  targetText: string;
   spokenLabel: string;
 }
 
@@ -77,21 +79,20 @@ export function describeMilestone(
     });
   }
 
-  const scaleTexts = [
-    describeScaleValue('start', goal.startValue),
+  const startText = describeScaleValue('start', goal.startValue);
+  const targetText = describeScaleValue('target', goal.targetValue);
+  const expectedText =
     progress.status === 'active'
       ? describeScaleValue('expected', progress.expectedValue)
-      : null,
-    describeScaleValue('target', goal.targetValue),
-  ].filter(text => text !== null);
-
-  return {
-    progress,
-    state,
-    stateText,
+      : null;
+  const texts = {
     title,
+    stateText,
     subtitle,
-    scaleTexts,
-    spokenLabel: [title, stateText, subtitle, ...scaleTexts].join(', '),
+    startText,
+    expectedText,
+    targetText,
   };
+  const spokenLabel = Object.values(texts).filter(Boolean).join(', ');
+  return { ...texts, progress, state, spokenLabel };
 }

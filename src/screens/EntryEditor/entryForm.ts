@@ -17,7 +17,7 @@ import { createNumberTextSchema } from '../../components/form/numberTextSchema';
 import type { Formatter } from '../../format/createFormatter';
 import type { Clock } from '../../platform/clock/Clock';
 
-export interface EntryFormValues {
+interface EntryFormValues {
   value: string;
   /** Null until the user picks a time: now for a new entry, unchanged for a stored one. */
   time: EntryTime | null;

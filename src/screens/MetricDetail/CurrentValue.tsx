@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  value: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1 },
   // Stacked beside the value, or in one line below a long one.
   badges: {
     flexDirection: 'row',

@@ -1,0 +1,19 @@
+import { shiftDate } from '@rangeline/core';
+import { TODAY } from '../../../../test/builders';
+import { getInitialPeriod } from '../chartPeriod';
+
+it.each([
+  { ageDays: 29, period: '30D' },
+  { ageDays: 30, period: '90D' },
+  { ageDays: 900, period: '1Y' },
+])(
+  'opens on $period when the previous value is $ageDays days old',
+  ({ ageDays, period }) => {
+    const history = [
+      { date: TODAY, value: 70 },
+      { date: shiftDate(TODAY, -ageDays), value: 71 },
+    ];
+
+    expect(getInitialPeriod(history, TODAY)).toBe(period);
+  },
+);
