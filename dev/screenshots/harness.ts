@@ -43,7 +43,6 @@ export const test = deviceTest.extend<ScreenshotFixtures>({
       }),
     ),
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring.
   saveScreenshot: ({}, provide, { file, project }) =>
     provide(async ({ page }, name) => {
       const directory = new URL(

@@ -17,10 +17,6 @@ export function DataSection({ device }: SectionProps): ReactElement {
         onPress={() => loadDataSet('sample')}
       />
       <PanelButton
-        label="Load stress data"
-        onPress={() => loadDataSet('stress')}
-      />
-      <PanelButton
         label="Load ten years"
         onPress={() => loadDataSet('tenYears')}
       />

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStylesHook } from '../../../src/theme';
 import { PanelButton, PanelChoice, PanelSection } from '../../panel/controls';
@@ -11,12 +11,19 @@ export function HostPage(): ReactElement {
   const styles = useStyles();
   const [formFactor, setFormFactor] = useState<FormFactor>('phone');
   const [device, setDevice] = useState<DevDevice>();
+  // Remounts the panel, whose state mirrors the stand-ins of one app start.
+  const [startCount, setStartCount] = useState(0);
+  const handleStart = useCallback((startedDevice?: DevDevice) => {
+    setDevice(startedDevice);
+    setStartCount(count => count + 1);
+  }, []);
+
   return (
     <View style={styles.page}>
-      <DeviceFrame formFactor={formFactor} onStart={setDevice} />
+      <DeviceFrame formFactor={formFactor} onStart={handleStart} />
       <View style={styles.panel}>
         {device && (
-          <DevPanel device={device}>
+          <DevPanel key={startCount} device={device}>
             <PanelSection title={`Device ${getDeviceNumber()}`}>
               <PanelChoice
                 label="Size"

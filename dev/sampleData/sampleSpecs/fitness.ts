@@ -17,7 +17,7 @@ export const FITNESS: DashboardSpec = {
       recentValues: [
         77.6, 77.4, 76.9, 76.6, 76.7, 76.8, 76.6, 76.2, 76.1, 76.3, 76.5, 76.3,
         75.9, 75.8, 76, 75.9, 75.7, 75.5, 75.3, 75.2, 75.3, 75, 74.8, 74.6,
-        74.7, 74.6, 74.4, 74.6, 74.4, 74.2,
+        74.5, 74.6, 74.3, 74.6, 74.4, 74.2,
       ],
       history: { dayCount: 400, startValue: 86, endValue: 77.8, noise: 0.6 },
       notes: { 0: 'After the run', 9: 'Dinner with friends', 15: 'New scale' },
