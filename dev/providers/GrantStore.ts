@@ -16,7 +16,7 @@ export interface Grant extends Consent {
   expiresAtMs: number;
 }
 
-export interface TokenResponse {
+interface TokenResponse {
   token_type: 'Bearer';
   access_token: string;
   refresh_token?: string;

@@ -35,7 +35,7 @@ export const providerStreamSchema = z.object({
   decimals: z.int().min(0).max(MAX_DECIMALS),
 });
 
-export const connectionErrorCodeSchema = z.enum([
+const connectionErrorCodeSchema = z.enum([
   'access_refused',
   'access_revoked',
   'client_rejected',
@@ -138,7 +138,7 @@ export type StartAuthorizationResponse = z.infer<
 >;
 
 /** The parts of the `sourceRef` of a metric whose `source` is `external`. */
-export interface StreamReference {
+interface StreamReference {
   providerId: string;
   streamKey: string;
 }

@@ -27,7 +27,7 @@ export const providerIdentitySchema = providerSchema.pick({
 
 export type StreamDefinition = z.infer<typeof streamDefinitionSchema>;
 
-export interface OAuthSettings {
+interface OAuthSettings {
   issuer: string;
   authorizationUrl: string;
   tokenUrl: string;
