@@ -5,6 +5,7 @@ import {
   type Entry,
   type Metric,
   type Milestone,
+  type Reminder,
 } from '@rangeline/core';
 import { v4 as uuidv4 } from 'uuid';
 
@@ -79,6 +80,20 @@ export function buildMilestone(overrides: Partial<Milestone> = {}): Milestone {
     targetDate: shiftDate(TODAY, 50),
     updatedAt: CREATED_AT,
     deletedAt: null,
+    ...overrides,
+  };
+}
+
+export function buildReminder(overrides: Partial<Reminder> = {}): Reminder {
+  return {
+    id: uuidv4(),
+    metricId: METRIC_ID,
+    rule: 'daily',
+    weekdays: [],
+    dayOfMonth: null,
+    time: '09:00',
+    date: null,
+    enabled: true,
     ...overrides,
   };
 }

@@ -17,6 +17,7 @@ import {
 } from '../health/createHealthImport';
 import type { Platform } from '../platform/Platform';
 import type { Unsubscribe } from '../platform/Unsubscribe';
+import { createReminders, type Reminders } from '../reminders/createReminders';
 import { startWidgetRefresh } from '../widgets/startWidgetRefresh';
 import {
   createDeviceServices,
@@ -28,6 +29,7 @@ export interface Services extends DeviceServices, AccountServices {
   assistantTokens: AssistantTokens;
   connections: Connections;
   healthImport: HealthImport;
+  reminders: Reminders;
 }
 
 /** Reads storage and starts nothing, so it is safe to call during rendering. */
@@ -40,6 +42,7 @@ export function createServices(platform: Platform): Services {
     assistantTokens: createAssistantTokens(account),
     connections: createConnections(base),
     healthImport: createHealthImport(device),
+    reminders: createReminders(device.recordStorage),
   };
 }
 
