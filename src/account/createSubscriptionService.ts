@@ -86,8 +86,10 @@ export function createSubscriptionService(
         subscriptionSchema,
       ),
     );
-    const { purchase } = session.store.getState();
-    if (purchase?.status === 'unverified') {
+    const { purchase, subscription } = session.store.getState();
+    // The server has missed a renewal, or the purchase has moved to another account.
+    const isOutdated = purchase?.status === 'verified' && !subscription.active;
+    if (purchase?.status === 'unverified' || isOutdated) {
       await verifyPurchase(purchase, false);
     }
   }

@@ -43,13 +43,18 @@ export function createSyncEngine(
   let isCycleWaiting = false;
   let isRetryRequested = false;
   let pauseCount = 0;
+  let isStopped = false;
 
   function publishStatus(changes: Partial<SyncStatus> = {}): void {
     store.setState({ ...syncQueue.getCounts(), ...changes });
   }
 
   function getBlockedOutcome(): SyncOutcome | null {
-    if (pauseCount > 0 || !isSyncAllowed(session.store.getState())) {
+    if (
+      isStopped ||
+      pauseCount > 0 ||
+      !isSyncAllowed(session.store.getState())
+    ) {
       return 'off';
     }
     return platform.network.isOnline() ? null : 'offline';
@@ -141,6 +146,7 @@ export function createSyncEngine(
     },
     getSyncedAccount: () => checkpoints.getCheckpoint().syncedAccount,
     start() {
+      isStopped = false;
       closeQueueIfSignedOut();
       const stopSchedule = startSyncSchedule({
         device,
@@ -149,6 +155,7 @@ export function createSyncEngine(
         requestCycle,
       });
       return () => {
+        isStopped = true;
         stopSchedule();
         abortController.abort();
       };

@@ -99,6 +99,17 @@ describe('a purchase that serves another account', () => {
   });
 });
 
+it('sends the receipt again when the server has missed a renewal', async () => {
+  const { device, server, account } = createSignedOutFixture();
+  await device.subscription.purchaseSubscription();
+  await signInWithCode(device.signIn);
+  account.setSubscriptionActive(false);
+
+  await device.subscription.refreshSubscription();
+
+  expect(server.requests.at(-1)?.endpoint).toBe('POST /subscription/verify');
+});
+
 it('keeps a subscription from another device when this store account has none', async () => {
   const { device } = await createSyncFixture();
   startAccountServices(device);

@@ -12,7 +12,7 @@ export const account: Translations['account'] = {
   },
   subscription: {
     title: 'Abo',
-    benefits: 'Sync, verbundene Dienste und KI-Zugriff',
+    benefits: 'Sync, Dienste, KI-Zugriff',
     active: 'Aktiv',
     expired: 'Abgelaufen',
     subscribe: 'Plus holen',
@@ -51,8 +51,9 @@ export const account: Translations['account'] = {
     label: 'E-Mail',
     placeholder: 'du@example.com',
     invalid: 'Gib eine E-Mail-Adresse wie du@example.com ein.',
+    uploadTitle: 'Was hochgeladen wird',
     uploadNotice:
-      'Mit Rangeline Plus werden deine Dashboards, Kennzahlen, Werte, Notizen und Meilensteine in dein Konto hochgeladen, auch importierte Gesundheitswerte.',
+      'Mit Rangeline Plus: deine Dashboards, Kennzahlen, Meilensteine, Werte und Notizen, auch importierte Gesundheitswerte.',
     submit: 'Code senden',
   },
   code: {

@@ -18,7 +18,7 @@ export const paywall: Translations['paywall'] = {
   cancelAnyTime: 'Jederzeit kündbar',
   perMonth: '/ Monat',
   loadingPrice: 'Preis wird geladen',
-  priceUnavailable: 'Kein Preis',
+  priceUnavailable: 'Preis nicht verfügbar',
   subscribe: 'Abonnieren',
   restore: 'Kauf wiederherstellen',
   renewalTerms: 'Verlängert sich monatlich bis zur Kündigung.',

@@ -24,6 +24,7 @@ export const sync: Translations['sync'] = {
     retrying: 'Sync wurde unterbrochen',
     syncing: 'Wird synchronisiert',
     synced: 'Auf dem neuesten Stand',
+    partlySynced: 'Teilweise synchronisiert',
   },
   explanation: {
     off: 'Alles bleibt auf diesem Gerät. Rangeline Plus hält deine Geräte auf demselben Stand.',

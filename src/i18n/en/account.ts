@@ -10,7 +10,7 @@ export const account = {
   },
   subscription: {
     title: 'Subscription',
-    benefits: 'Sync, connected services and AI access',
+    benefits: 'Sync, services, AI access',
     active: 'Active',
     expired: 'Expired',
     subscribe: 'Get Plus',
@@ -47,8 +47,9 @@ export const account = {
     label: 'Email',
     placeholder: 'you@example.com',
     invalid: 'Enter an email address like you@example.com.',
+    uploadTitle: 'What is uploaded',
     uploadNotice:
-      'With Rangeline Plus, your dashboards, metrics, values, notes and milestones are uploaded to your account. That includes imported health values.',
+      'With Rangeline Plus: your dashboards, metrics, milestones, values and notes, including imported health values.',
     submit: 'Send code',
   },
   code: {

@@ -16,7 +16,7 @@ export const paywall = {
   cancelAnyTime: 'Cancel any time',
   perMonth: '/ month',
   loadingPrice: 'Loading the price',
-  priceUnavailable: 'No price',
+  priceUnavailable: 'Price unavailable',
   subscribe: 'Subscribe',
   restore: 'Restore purchase',
   renewalTerms: 'Renews monthly until cancelled.',
@@ -31,7 +31,7 @@ export const paywall = {
     purchaseFailed:
       'The purchase did not go through. Check your connection and payment method, then try again.',
     nothingToRestore:
-      'This store account has no active subscription. If you subscribed with another one, sign in with the email you used there.',
+      'This store account has no active subscription. If you subscribed elsewhere, sign in with that email.',
     restoreFailed:
       'Your purchase could not be restored. Check your connection and try again.',
     inUse:

@@ -22,6 +22,7 @@ export const sync = {
     retrying: 'Sync did not finish',
     syncing: 'Syncing',
     synced: 'Up to date',
+    partlySynced: 'Partly synced',
   },
   explanation: {
     off: 'Everything stays on this device. Rangeline Plus keeps your devices in sync.',

@@ -98,14 +98,15 @@ export function describeSync(
   const state = getSyncState(accountState, status);
   const { icon, tone } = STATE_APPEARANCES[state];
   const isHealthy = state === 'syncing' || state === 'synced';
+  const isPartlySynced = state === 'synced' && status.rejectedCount > 0;
   const timeAgo = status.lastSyncAt && formatTimeAgo(status.lastSyncAt, now);
   const stateBadge = { label: t(`sync.badge.${state}`, { timeAgo }), tone };
   const countBadges = listCountBadges(status, formatter);
   return {
     state,
     icon,
-    tone,
-    title: t(`sync.state.${state}`),
+    tone: isPartlySynced ? 'warning' : tone,
+    title: t(`sync.state.${isPartlySynced ? 'partlySynced' : state}`),
     lastSyncText: timeAgo ? t('sync.lastSync', { timeAgo }) : undefined,
     explanation: isHealthy ? undefined : t(`sync.explanation.${state}`),
     badges:

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Field, TextInput, useControlStyles } from '../../components/form';
 import { Text } from '../../components/ui';
+import { extractCode } from './extractCode';
 
 interface CodeFieldProps {
   code: string;
@@ -44,9 +45,7 @@ export function CodeField({
           aria-label={label}
           value={code}
           // No `maxLength`, which would cut a pasted "123 456" short.
-          onChangeText={text =>
-            onChange(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))
-          }
+          onChangeText={text => onChange(extractCode(text))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           autoFocus

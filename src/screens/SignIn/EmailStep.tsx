@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useAccountState } from '../../account/hooks';
 import { FieldError, TextField, useZodForm } from '../../components/form';
-import { Banner, Button, Card } from '../../components/ui';
+import { Button, Card, ListCard, ListRow } from '../../components/ui';
 import { useServices } from '../../services/ServicesContext';
 import { SignInStep } from './SignInStep';
 import { useSignInRequest } from './useSignInRequest';
@@ -81,15 +81,15 @@ export function EmailStep({
         />
         {errorMessage ? <FieldError message={errorMessage} /> : null}
       </Card>
-      <Banner
-        tone="textMuted"
-        icon="shield-halved"
-        message={t('account.email.uploadNotice')}
-        action={{
-          label: t('legal.privacy.title'),
-          onPress: () => navigation.navigate('Privacy'),
-        }}
-      />
+      <ListCard>
+        <ListRow
+          icon="shield-halved"
+          iconColor="blue"
+          title={t('account.email.uploadTitle')}
+          subtitle={t('account.email.uploadNotice')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </ListCard>
     </SignInStep>
   );
 }

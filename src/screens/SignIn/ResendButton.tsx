@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/ui';
+import { Button, Text } from '../../components/ui';
 
 // A new code replaces the one on its way, and the server sends only a few an hour.
 const COOLDOWN_SECONDS = 30;
@@ -29,15 +29,17 @@ export function ResendButton({
     onPress();
   }
 
+  if (isWaiting) {
+    return (
+      <Text color="textMuted">
+        {t('account.code.resendIn', { seconds: remainingSeconds })}
+      </Text>
+    );
+  }
   return (
     <Button
       variant="link"
-      label={
-        isWaiting
-          ? t('account.code.resendIn', { seconds: remainingSeconds })
-          : t('account.code.resend')
-      }
-      isDisabled={isWaiting}
+      label={t('account.code.resend')}
       onPress={resendCode}
     />
   );

@@ -108,6 +108,7 @@ it('does not shorten a backoff for an edit', async () => {
 it('sends nothing after it is stopped', async () => {
   const { device, advanceTime, stopEngine } = await startEngine();
 
+  device.platform.lifecycle.enterForeground();
   stopEngine();
   addValue(device, 74);
 
