@@ -7,7 +7,7 @@ import type {
 import { v4 as uuidv4 } from 'uuid';
 import { buildMetric, NOW } from './builders';
 
-export const CONNECTION_ID = '00000000-0000-4000-8000-00000000c001';
+const CONNECTION_ID = '00000000-0000-4000-8000-00000000c001';
 
 /** An active connection that synced four minutes before `NOW`. */
 export function buildConnection(

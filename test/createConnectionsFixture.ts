@@ -3,7 +3,7 @@ import { NOW } from './builders';
 import { buildProvider } from './connectionBuilders';
 import { createSubscriberPlatform } from './createSubscriberPlatform';
 
-export const AUTHORIZATION_URL = 'https://scale.example/authorize?state=abc';
+const AUTHORIZATION_URL = 'https://scale.example/authorize?state=abc';
 export const REDIRECT_URI = 'https://api.example/connections/callback';
 
 /** A subscriber's device, and an in-memory server that serves `remote` and changes it. */

@@ -31,6 +31,10 @@ export type ConnectionState =
   | 'paused'
   | 'disconnected';
 
+export function listConnections(providers: Provider[] | null): Connection[] {
+  return (providers ?? []).flatMap(provider => provider.connection ?? []);
+}
+
 // Measured to `checkedAt`, not to the current time, so that a cached list raises
 // no warning in the moment before its refresh.
 function getAgeMs(

@@ -1,24 +1,23 @@
-import type { Connection } from '@rangeline/core';
 import type { StoreApi } from 'zustand';
 import { isSyncAllowed } from '../account/accountState';
 import type { AccountServices } from '../account/createAccountServices';
 import type { Unsubscribe } from '../platform/Unsubscribe';
 import type { DeviceServices } from '../services/createDeviceServices';
-import { getConnectionState, type ProviderListState } from './connectionState';
+import {
+  getConnectionState,
+  listConnections,
+  type ProviderListState,
+} from './connectionState';
 
 const RUN_POLL_MS = 1000;
 const DELAYED_RUN_POLL_MS = 5000;
 const IDLE_POLL_MS = 60_000;
 
-function listConnections({ providers }: ProviderListState): Connection[] {
-  return (providers ?? []).flatMap(provider => provider.connection ?? []);
-}
-
 function getPollDelayMs(
   state: ProviderListState,
   hasSubscription: boolean,
 ): number {
-  const runStates = listConnections(state)
+  const runStates = listConnections(state.providers)
     .filter(connection => connection.currentRun)
     .map(connection =>
       getConnectionState(connection, { ...state, hasSubscription }),
@@ -38,7 +37,7 @@ function hasRunAdvanced(
 ): boolean {
   return (
     state.providers !== previousState.providers &&
-    listConnections(state).length > 0
+    listConnections(state.providers).length > 0
   );
 }
 
@@ -84,7 +83,7 @@ export function startConnectionPolling(
     // A push that links a metric has started its import by the time that it returns.
     sync.store.subscribe((status, previousStatus) => {
       const hasPushed = status.pendingCount < previousStatus.pendingCount;
-      if (hasPushed && listConnections(store.getState()).length > 0) {
+      if (hasPushed && listConnections(store.getState().providers).length > 0) {
         refreshInForeground();
       }
     }),

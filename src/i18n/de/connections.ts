@@ -21,7 +21,7 @@ export const connections: Translations['connections'] = {
     connect: 'Verbinden',
     reconnect: 'Neu verbinden',
     disconnect: 'Trennen',
-    syncNow: 'Jetzt abrufen',
+    syncNow: 'Abrufen',
     renew: '$t(common.renewSubscription)',
     signIn: 'Anmelden',
     showConnection: 'Verbindung ansehen',

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow } from '../../components/ui';
+import { listConnections } from '../../connections/connectionState';
 import { useProviders } from '../../connections/hooks';
 
 export function ConnectionsRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const connections = (useProviders() ?? []).flatMap(
-    provider => provider.connection ?? [],
-  );
+  const connections = listConnections(useProviders());
   const hasProblem = connections.some(({ status }) => status !== 'active');
   const hasCount = connections.length > 0 && !hasProblem;
   return (

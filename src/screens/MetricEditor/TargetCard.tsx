@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field, FieldRow, NumberField } from '../../components/form';
 import { Card, SegmentedControl } from '../../components/ui';
+import type { MetricFormValues } from './metricForm';
 import type { MetricEditor } from './useMetricEditor';
 
 const BOUNDS = ['rangeMin', 'rangeMax'] as const;
@@ -10,6 +11,25 @@ const DIRECTIONS = [
   { value: 'higher', icon: 'arrow-up' },
   { value: 'lower', icon: 'arrow-down' },
 ] as const;
+
+const CHARACTER_WIDTH = 9;
+// The padding and the sign toggle.
+const EMPTY_FIELD_WIDTH = 64;
+const MIN_CHARACTER_COUNT = 7;
+
+/** Long limits get a line each, so that no digit is hidden. */
+function estimateFieldWidth({
+  rangeMin,
+  rangeMax,
+  unit,
+}: MetricFormValues): number {
+  const characterCount =
+    Math.max(rangeMin.length, rangeMax.length) + unit.length;
+  return (
+    EMPTY_FIELD_WIDTH +
+    Math.max(characterCount, MIN_CHARACTER_COUNT) * CHARACTER_WIDTH
+  );
+}
 
 export function TargetCard({
   editor: { form, values, updateValues },
@@ -28,7 +48,7 @@ export function TargetCard({
 
   return (
     <Card>
-      <FieldRow>
+      <FieldRow minFieldWidth={estimateFieldWidth(values)}>
         {BOUNDS.map(name => (
           <NumberField
             key={name}

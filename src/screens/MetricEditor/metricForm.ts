@@ -12,7 +12,7 @@ import type { Formatter } from '../../format/createFormatter';
 /** The `dashboardId` that makes saving create a dashboard named `dashboardName`. */
 export const NEW_DASHBOARD_ID = 'new';
 
-export const EDITABLE_FIELDS = [
+const EDITABLE_FIELDS = [
   'name',
   'unit',
   'decimals',

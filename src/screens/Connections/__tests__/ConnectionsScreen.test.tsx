@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { UNAVAILABLE } from '../../../../test/connectionBuilders';
 import { createConnectionsFixture } from '../../../../test/createConnectionsFixture';
 import { pressButton } from '../../../../test/interactions';
@@ -78,7 +78,7 @@ it('disconnects after the subscription has expired', async () => {
   await renderApp({ platform, path });
 
   await pressButton('Disconnect Demo Scale');
-  await pressButton('Disconnect');
+  await fireEventAsync.press(screen.getByLabelText('Disconnect'));
 
   expect(remote.provider.connection).toBeNull();
 });
