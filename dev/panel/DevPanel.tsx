@@ -8,6 +8,7 @@ import { AccountSection } from './sections/AccountSection';
 import { ConnectionsSection } from './sections/ConnectionsSection';
 import { DataSection } from './sections/DataSection';
 import { HealthSection } from './sections/HealthSection';
+import { RemindersSection } from './sections/RemindersSection';
 
 interface DevPanelProps {
   device: DevDevice;
@@ -28,6 +29,9 @@ export function DevPanel({ device, children }: DevPanelProps): ReactElement {
         <AccountSection device={device} />
         <ConnectionsSection device={device} />
         <HealthSection device={device} />
+        {device.fakes.notifications && (
+          <RemindersSection notifications={device.fakes.notifications} />
+        )}
       </ScrollView>
     </ServicesContext>
   );

@@ -10,6 +10,7 @@ import { createNativeLifecycle } from './lifecycle/createNativeLifecycle';
 import { createNativeLinks } from './links/createNativeLinks';
 import { createNativeLocale } from './locale/createNativeLocale';
 import { createNativeNetwork } from './network/createNativeNetwork';
+import { createNativeNotifications } from './notifications/createNativeNotifications';
 import type { Platform } from './Platform';
 import { createNativeStorage } from './storage/createNativeStorage';
 import { NativeAuthorizationWebView } from './webView/NativeAuthorizationWebView';
@@ -26,7 +27,7 @@ export function createNativePlatform(apiBaseUrl: string): Platform {
     httpClient: axios.create({ baseURL: apiBaseUrl }),
     keystore: createNativeKeystore(),
     billing: createNativeBilling(),
-    notifications: { getInitialUrl: async () => null, onUrl: () => () => {} },
+    notifications: createNativeNotifications(systemClock),
     health: createNativeHealthStore(),
     widgets: createNativeWidgets(),
     files: {},

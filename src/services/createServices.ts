@@ -17,6 +17,10 @@ import {
 } from '../health/createHealthImport';
 import type { Platform } from '../platform/Platform';
 import type { Unsubscribe } from '../platform/Unsubscribe';
+import {
+  createReminderScheduler,
+  type ReminderScheduler,
+} from '../reminders/createReminderScheduler';
 import { createReminders, type Reminders } from '../reminders/createReminders';
 import { startWidgetRefresh } from '../widgets/startWidgetRefresh';
 import {
@@ -30,19 +34,22 @@ export interface Services extends DeviceServices, AccountServices {
   connections: Connections;
   healthImport: HealthImport;
   reminders: Reminders;
+  reminderScheduler: ReminderScheduler;
 }
 
 /** Reads storage and starts nothing, so it is safe to call during rendering. */
 export function createServices(platform: Platform): Services {
   const device = createDeviceServices(platform);
   const account = createAccountServices(device);
+  const reminders = createReminders(device.recordStorage);
   const base = { ...device, ...account };
   return {
     ...base,
     assistantTokens: createAssistantTokens(account),
     connections: createConnections(base),
     healthImport: createHealthImport(device),
-    reminders: createReminders(device.recordStorage),
+    reminders,
+    reminderScheduler: createReminderScheduler(device, reminders),
   };
 }
 
@@ -56,6 +63,7 @@ export function startServices(services: Services): Unsubscribe {
     startAccountServices(services),
     services.connections.start(),
     services.healthImport.start(),
+    services.reminderScheduler.start(),
   ];
   return () => stopFunctions.forEach(stopService => stopService());
 }

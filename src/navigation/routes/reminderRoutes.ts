@@ -1,1 +1,5 @@
-export const reminderRoutes = {};
+import { ReminderEditorScreen } from '../../screens/ReminderEditor/ReminderEditorScreen';
+
+export const reminderRoutes = {
+  ReminderEditor: { screen: ReminderEditorScreen },
+};

@@ -11,6 +11,7 @@ import { CurrentValue } from './CurrentValue';
 import { InsightSection } from './InsightSection';
 import { MilestoneSection } from './MilestoneSection';
 import { NoValuesCard } from './NoValuesCard';
+import { ReminderSection } from './ReminderSection';
 
 interface MetricOverviewProps {
   trackedMetric: TrackedMetric;
@@ -39,6 +40,7 @@ export function MetricOverview({
       )}
       <MilestoneSection trackedMetric={trackedMetric} />
       <InsightSection trackedMetric={trackedMetric} />
+      <ReminderSection trackedMetric={trackedMetric} />
       {hasValues && <SectionHeader title={t('metricDetail.values.title')} />}
     </View>
   );

@@ -1,0 +1,107 @@
+import type { Metric } from '@rangeline/core';
+import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { Unsubscribe } from '../platform/Unsubscribe';
+import type { DeviceServices } from '../services/createDeviceServices';
+import type { TrackerState } from '../store/tracker';
+import type { Reminders } from './createReminders';
+import {
+  listActiveReminders,
+  reconcileTriggers,
+  type ScheduleStatus,
+} from './reconcileTriggers';
+
+/** Keeps the system's triggers in step with the reminders. No method rejects. */
+export interface ReminderScheduler {
+  store: StoreApi<ScheduleStatus>;
+  /** Waits for a reconciliation that starts after this call. */
+  reconcileSchedule(): Promise<void>;
+  /** Prompts unless the user has already decided, and then reconciles. */
+  requestPermission(): Promise<void>;
+  start(): Unsubscribe;
+}
+
+function listMetrics({ trackedMetrics }: TrackerState): Metric[] {
+  return trackedMetrics.map(({ metric }) => metric);
+}
+
+export function createReminderScheduler(
+  device: DeviceServices,
+  reminders: Reminders,
+): ReminderScheduler {
+  const { tracker, calendar, localization } = device;
+  const { notifications, lifecycle } = device.platform;
+  const store = createStore<ScheduleStatus>(() => ({
+    problem: null,
+    overLimitIds: [],
+  }));
+  let latestRun = Promise.resolve();
+  let isRunQueued = false;
+  let isRequestingPermission = false;
+
+  async function runReconciliation(): Promise<void> {
+    isRunQueued = false;
+    // An open prompt would read as a denial. Its answer starts another run.
+    if (isRequestingPermission) {
+      return;
+    }
+    try {
+      const activeReminders = listActiveReminders(device, reminders);
+      store.setState(await reconcileTriggers(device, activeReminders));
+    } catch {
+      store.setState({ problem: 'schedulingFailed' });
+    }
+  }
+
+  // Runs never overlap, and all calls during one run share the next.
+  function reconcileSchedule(): Promise<void> {
+    if (!isRunQueued) {
+      isRunQueued = true;
+      latestRun = latestRun.then(runReconciliation);
+    }
+    return latestRun;
+  }
+
+  async function requestPermission(): Promise<void> {
+    isRequestingPermission = true;
+    try {
+      await notifications.requestPermission();
+    } catch {
+      // The reconciliation reports the missing permission.
+    }
+    isRequestingPermission = false;
+    await reconcileSchedule();
+  }
+
+  function serializeInputs(): string {
+    const { timeZone } = calendar.store.getState().localeSettings;
+    return JSON.stringify([timeZone, listActiveReminders(device, reminders)]);
+  }
+
+  function start(): Unsubscribe {
+    let previousInputs = serializeInputs();
+
+    function reconcileIfChanged(): void {
+      const inputs = serializeInputs();
+      if (inputs !== previousInputs) {
+        previousInputs = inputs;
+        reconcileSchedule();
+      }
+    }
+
+    const stopFunctions = [
+      reminders.store.subscribe(reconcileIfChanged),
+      localization.store.subscribe(reconcileIfChanged),
+      tracker.store.subscribe((state, previousState) => {
+        if (!shallow(listMetrics(state), listMetrics(previousState))) {
+          reconcileIfChanged();
+        }
+      }),
+      lifecycle.onForeground(reconcileSchedule),
+    ];
+    reconcileSchedule();
+    return () => stopFunctions.forEach(stopListener => stopListener());
+  }
+
+  return { store, reconcileSchedule, requestPermission, start };
+}
