@@ -7,6 +7,7 @@ import { ConfirmationProvider, ToastHost } from './components/overlay';
 import { AppNavigation } from './navigation/AppNavigation';
 import type { Platform } from './platform/Platform';
 import { CrashScreen } from './screens/Crash/CrashScreen';
+import { DeletionToast } from './screens/DeleteAll/DeletionToast';
 import type { Services } from './services/createServices';
 import { ServicesProvider } from './services/ServicesProvider';
 
@@ -16,8 +17,19 @@ interface AppProps {
   onStart?: (services: Services) => void;
 }
 
+/** Each launch has its own services and screens. */
+interface Launch {
+  index: number;
+  cause: 'start' | 'crash' | 'deletion';
+}
+
 export function App({ platform, onStart }: AppProps): ReactElement {
-  const [hasCrashed, setHasCrashed] = useState(false);
+  const [launch, setLaunch] = useState<Launch>({ index: 0, cause: 'start' });
+
+  function restartApp(cause: Launch['cause']): void {
+    setLaunch({ index: launch.index + 1, cause });
+  }
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -27,17 +39,23 @@ export function App({ platform, onStart }: AppProps): ReactElement {
               <CrashScreen
                 locale={platform.locale}
                 onRestart={() => {
-                  setHasCrashed(true);
+                  restartApp('crash');
                   retry();
                 }}
               />
             )}
           >
-            <ServicesProvider platform={platform} onStart={onStart}>
+            <ServicesProvider
+              key={launch.index}
+              platform={platform}
+              onStart={onStart}
+              onErase={() => restartApp('deletion')}
+            >
               <ConfirmationProvider>
-                <AppNavigation ignoresInitialUrl={hasCrashed} />
+                <AppNavigation ignoresInitialUrl={launch.cause !== 'start'} />
               </ConfirmationProvider>
               <ToastHost />
+              {launch.cause === 'deletion' && <DeletionToast />}
             </ServicesProvider>
           </ErrorBoundary>
         </KeyboardProvider>

@@ -13,19 +13,18 @@ import { URL_PREFIX } from './deepLinks';
 import { RootStack } from './RootStack';
 
 const Navigation = createStaticNavigation(RootStack);
+const HOME_STATE = { routes: [{ name: 'Home' }] };
 
-function createLinkingOptions(
-  { links, notifications }: Platform,
-  ignoresInitialUrl: boolean,
-): LinkingOptions<ParamListBase> {
+function createLinkingOptions({
+  links,
+  notifications,
+}: Platform): LinkingOptions<ParamListBase> {
   return {
     prefixes: [URL_PREFIX],
     // Puts home below a linked screen, so that Back has somewhere to go.
     config: { initialRouteName: 'Home', screens: {} },
     getInitialURL: async () =>
-      ignoresInitialUrl
-        ? null
-        : ((await links.getInitialUrl()) ?? notifications.getInitialUrl()),
+      (await links.getInitialUrl()) ?? notifications.getInitialUrl(),
     subscribe(listener) {
       const unsubscribeFromLinks = links.onUrl(listener);
       const unsubscribeFromNotifications = notifications.onUrl(listener);
@@ -46,7 +45,7 @@ function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
 }
 
 interface AppNavigationProps {
-  /** After a crash, the link that launched the app could lead straight into it again. */
+  /** After a restart, the link that launched the app could lead to the crash or to deleted data. */
   ignoresInitialUrl: boolean;
 }
 
@@ -55,10 +54,13 @@ export function AppNavigation({
 }: AppNavigationProps): ReactElement {
   const { platform } = useServices();
   const theme = useTheme();
-  const linking = useMemo(
-    () => createLinkingOptions(platform, ignoresInitialUrl),
-    [platform, ignoresInitialUrl],
-  );
+  const linking = useMemo(() => createLinkingOptions(platform), [platform]);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  return <Navigation linking={linking} theme={navigationTheme} />;
+  return (
+    <Navigation
+      initialState={ignoresInitialUrl ? HOME_STATE : undefined}
+      linking={linking}
+      theme={navigationTheme}
+    />
+  );
 }

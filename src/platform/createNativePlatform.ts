@@ -3,6 +3,7 @@ import { createNativeBilling } from './billing/createNativeBilling';
 import { createNativeClipboard } from './clipboard/createNativeClipboard';
 import { systemClock } from './clock/systemClock';
 import { NativeDateTimePicker } from './dateTimePicker/NativeDateTimePicker';
+import { createNativeFiles } from './files/createNativeFiles';
 import { createNativeHaptics } from './haptics/createNativeHaptics';
 import { createNativeHealthStore } from './health/createNativeHealthStore';
 import { createNativeKeystore } from './keystore/createNativeKeystore';
@@ -30,7 +31,7 @@ export function createNativePlatform(apiBaseUrl: string): Platform {
     notifications: createNativeNotifications(systemClock),
     health: createNativeHealthStore(),
     widgets: createNativeWidgets(),
-    files: {},
+    files: createNativeFiles(),
     clipboard: createNativeClipboard(),
     haptics: createNativeHaptics(),
     DateTimePicker: NativeDateTimePicker,

@@ -9,6 +9,8 @@ import { ServicesContext } from './ServicesContext';
 interface ServicesProviderProps {
   platform: Platform;
   onStart?: (services: Services) => void;
+  /** The instance still holds the erased data in memory, so it must be replaced. */
+  onErase: () => void;
   children: ReactNode;
 }
 
@@ -16,12 +18,17 @@ interface ServicesProviderProps {
 export function ServicesProvider({
   platform,
   onStart,
+  onErase,
   children,
 }: ServicesProviderProps): ReactElement {
   const [services] = useState(() => createServices(platform));
   const { appearance } = useStore(services.preferences.store);
 
   useEffect(() => startServices(services), [services]);
+  useEffect(
+    () => services.erasableStorage.onErase(onErase),
+    [onErase, services],
+  );
   useEffect(() => {
     onStart?.(services);
   }, [onStart, services]);

@@ -22,6 +22,10 @@ import {
   type ReminderScheduler,
 } from '../reminders/createReminderScheduler';
 import { createReminders, type Reminders } from '../reminders/createReminders';
+import {
+  createErasableStorage,
+  type ErasableStorage,
+} from '../storage/erasableStorage';
 import { startWidgetRefresh } from '../widgets/startWidgetRefresh';
 import {
   createDeviceServices,
@@ -32,6 +36,7 @@ import {
 export interface Services extends DeviceServices, AccountServices {
   assistantTokens: AssistantTokens;
   connections: Connections;
+  erasableStorage: ErasableStorage;
   healthImport: HealthImport;
   reminders: Reminders;
   reminderScheduler: ReminderScheduler;
@@ -39,7 +44,11 @@ export interface Services extends DeviceServices, AccountServices {
 
 /** Reads storage and starts nothing, so it is safe to call during rendering. */
 export function createServices(platform: Platform): Services {
-  const device = createDeviceServices(platform);
+  const erasableStorage = createErasableStorage(platform.storage);
+  const device = createDeviceServices({
+    ...platform,
+    storage: erasableStorage,
+  });
   const account = createAccountServices(device);
   const reminders = createReminders(device.recordStorage);
   const base = { ...device, ...account };
@@ -47,6 +56,7 @@ export function createServices(platform: Platform): Services {
     ...base,
     assistantTokens: createAssistantTokens(account),
     connections: createConnections(base),
+    erasableStorage,
     healthImport: createHealthImport(device),
     reminders,
     reminderScheduler: createReminderScheduler(device, reminders),
@@ -56,6 +66,9 @@ export function createServices(platform: Platform): Services {
 /** Starts every timer and listener, and returns the function that stops them. */
 export function startServices(services: Services): Unsubscribe {
   const { platform, repositories } = services;
+  platform.files.deleteTemporaryFiles().catch(() => {
+    // The next launch retries, and the system also purges the cache.
+  });
   const stopFunctions = [
     platform.lifecycle.onBackground(repositories.entries.clearCache),
     services.calendar.start(),

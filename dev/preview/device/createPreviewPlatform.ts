@@ -4,7 +4,6 @@ import { createNativeLocale } from '../../../src/platform/locale/createNativeLoc
 import type { Platform } from '../../../src/platform/Platform';
 import { createFakeKeystore } from '../../../test/createFakeKeystore';
 import { createFakeBilling } from '../../fakes/createFakeBilling';
-import { createFakeFiles } from '../../fakes/createFakeFiles';
 import { createFakeHealthStore } from '../../fakes/createFakeHealthStore';
 import {
   createFakeLifecycle,
@@ -16,6 +15,7 @@ import { createFakeNotifications } from '../../fakes/createFakeNotifications';
 import { createFakeWidgets } from '../../fakes/createFakeWidgets';
 import { fakeHaptics } from '../../fakes/fakeHaptics';
 import type { DeviceSettings, PreviewDevice } from '../PreviewDevice';
+import { createBrowserFiles } from './createBrowserFiles';
 import { PreviewDateTimePicker } from './dateTimePicker/PreviewDateTimePicker';
 import type { PreviewStorage } from './openPreviewStorage';
 import { PreviewWebView } from './PreviewWebView';
@@ -54,7 +54,7 @@ export function createPreviewPlatform(
     notifications: createFakeNotifications(clock),
     health: createFakeHealthStore(clock, storage.system, HEALTH_READ_DELAY_MS),
     widgets: createFakeWidgets(),
-    files: createFakeFiles(),
+    files: createBrowserFiles(),
     clipboard: { copyText: text => navigator.clipboard.writeText(text) },
     haptics: fakeHaptics,
     DateTimePicker: PreviewDateTimePicker,

@@ -6,6 +6,7 @@ import { backup } from './backup';
 import { common } from './common';
 import { connections } from './connections';
 import { dashboards } from './dashboards';
+import { deletion } from './deletion';
 import { entry } from './entry';
 import { health } from './health';
 import { insights } from './insights';
@@ -31,6 +32,7 @@ export const de: Translations = {
   common,
   connections,
   dashboards,
+  deletion,
   entry,
   health,
   insights,

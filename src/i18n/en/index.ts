@@ -5,6 +5,7 @@ import { backup } from './backup';
 import { common } from './common';
 import { connections } from './connections';
 import { dashboards } from './dashboards';
+import { deletion } from './deletion';
 import { entry } from './entry';
 import { health } from './health';
 import { insights } from './insights';
@@ -30,6 +31,7 @@ export const en = {
   common,
   connections,
   dashboards,
+  deletion,
   entry,
   health,
   insights,

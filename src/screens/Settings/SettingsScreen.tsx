@@ -8,6 +8,7 @@ import { HealthImportRow } from '../HealthImport/HealthImportRow';
 import { WidgetsRow } from '../Widgets/WidgetsRow';
 import { AccountCard } from '../Account/AccountCard';
 import { AppearanceRow } from './AppearanceRow';
+import { DataCard } from './DataCard';
 import { LanguageRow } from './LanguageRow';
 
 export function SettingsScreen(): ReactElement {
@@ -25,6 +26,7 @@ export function SettingsScreen(): ReactElement {
         <AppearanceRow />
         <WidgetsRow />
       </ListCard>
+      <DataCard />
     </ScrollScreen>
   );
 }

@@ -1,0 +1,4 @@
+export { BackupErrorBanner, BackupErrorMessage } from './BackupErrorViews';
+export { CountGrid } from './CountGrid';
+export { FooterError } from './FooterError';
+export { ProgressCard } from './ProgressCard';

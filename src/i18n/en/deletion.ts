@@ -1,0 +1,34 @@
+export const deletion = {
+  title: 'Delete all data',
+  accountTitle: 'Delete account',
+  heading: 'This cannot be undone',
+  subheading: 'Only a backup can bring your data back',
+  exportFirst: 'Export a backup first',
+  device: {
+    title: 'Everything on this device',
+    subtitle:
+      'Dashboards, metrics, values, milestones, reminders, widget data and settings',
+  },
+  accountData: {
+    title: 'Everything in your account',
+    subtitle:
+      'Synced data, connections and AI tokens. Other devices are signed out and keep their copy.',
+  },
+  account: 'Also delete my account',
+  subscriptionNotice:
+    'This does not cancel a Rangeline Plus subscription. Cancel it in the store to stop paying.',
+  signedOutNotice:
+    'You are signed out, so the data in {{email}} stays. Sign in to delete it too.',
+  confirmationLabel: 'Type {{word}} to confirm',
+  confirmationHint: 'Type the whole word in capital letters.',
+  action: 'Delete everything',
+  accountAction: 'Delete account and data',
+  success: 'All your data was deleted',
+  errors: {
+    offline: 'You are offline, so nothing was deleted. Connect and try again.',
+    signedOut: 'You were signed out, so nothing on this device was deleted.',
+    unconfirmed:
+      'Rangeline did not confirm the deletion, so nothing on this device was deleted. Try again in a moment.',
+    storageFailed: 'Not everything on this device could be deleted. Try again.',
+  },
+};
