@@ -72,6 +72,7 @@ test('list with tokens', async ({
 
   await device.pressButton(t('common.cancel'));
   await device.setOnline(false);
+  await device.getText(t('common.request.offline.lastKnown')).waitFor();
   await saveScreenshot(device, 'list-offline');
 
   await setSubscriptionActive(backend, email, false);

@@ -12,7 +12,7 @@ interface TokenContext {
   hasSubscription: boolean;
 }
 
-interface TokenDescription {
+export interface TokenDescription {
   state: TokenState;
   lastUse: string;
   access: string;

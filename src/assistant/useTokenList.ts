@@ -17,9 +17,10 @@ export function useTokenList(): TokenListState {
         return;
       }
       refreshTokens();
+      // Each screen needs its own listeners, or the one that loses the focus would remove both.
       const stopFunctions = [
-        platform.lifecycle.onForeground(refreshTokens),
-        platform.network.onChange(refreshTokens),
+        platform.lifecycle.onForeground(() => refreshTokens()),
+        platform.network.onChange(() => refreshTokens()),
       ];
       return () => stopFunctions.forEach(stopListening => stopListening());
     }, [userId, platform, refreshTokens]),

@@ -33,7 +33,7 @@ export const assistant: Translations['assistant'] = {
     },
     paste: {
       title: 'Im Assistenten einfügen',
-      hint: 'In jedem, der MCP-Server per Token nutzt',
+      hint: 'Er muss MCP mit Token unterstützen',
     },
     control: {
       title: 'Kontrolle behalten',
@@ -90,6 +90,7 @@ export const assistant: Translations['assistant'] = {
     warning:
       'Kopiere ihn jetzt: Du siehst ihn nur dieses eine Mal. Halte ihn so geheim wie ein Passwort.',
     format: 'Was kopiert wird',
+    address: 'Adresse des MCP-Servers',
     copied: 'Kopiert',
     configuration: {
       label: 'MCP-Konfiguration',
@@ -98,7 +99,7 @@ export const assistant: Translations['assistant'] = {
     },
     token: {
       label: 'Nur Token',
-      hint: 'Für Assistenten, die nach einem Bearer-Token fragen. Die Serveradresse ist {{url}}',
+      hint: 'Für Assistenten, die nach einem Bearer-Token fragen.',
       copy: 'Token kopieren',
     },
   },

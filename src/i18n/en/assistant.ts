@@ -25,7 +25,7 @@ export const assistant = {
     create: { title: 'Create a token', hint: 'It is a key for one assistant' },
     paste: {
       title: 'Paste it into your assistant',
-      hint: 'Any that connects to MCP servers with a token',
+      hint: 'It must support MCP with a token',
     },
     control: {
       title: 'Stay in control',
@@ -66,7 +66,7 @@ export const assistant = {
     namePlaceholder: 'Assistant on my laptop',
     scopes: 'The assistant may',
     scopeRequired: 'Allow at least one of these.',
-    lifetime: 'Expires after',
+    lifetime: 'Expiry',
     lifetimes: {
       month: '30 days',
       quarter: '90 days',
@@ -82,6 +82,7 @@ export const assistant = {
     warning:
       'Copy it now: you see it only this once. Keep it as secret as a password.',
     format: 'What to copy',
+    address: 'MCP server address',
     copied: 'Copied',
     configuration: {
       label: 'MCP configuration',
@@ -90,7 +91,7 @@ export const assistant = {
     },
     token: {
       label: 'Token only',
-      hint: 'For an assistant that asks for a bearer token. The server address is {{url}}',
+      hint: 'For an assistant that asks for a bearer token.',
       copy: 'Copy token',
     },
   },

@@ -2,8 +2,8 @@ import type { AssistantToken } from '@rangeline/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAccessLevel } from '../../account/hooks';
-import { describeToken, type TokenState } from '../../assistant/describeToken';
+import type { TokenState } from '../../assistant/describeToken';
+import { useTokenDescription } from '../../assistant/useTokenDescription';
 import {
   Badge,
   Card,
@@ -14,7 +14,6 @@ import {
   type IconName,
   type Tone,
 } from '../../components/ui';
-import { useCurrentTime, useFormatter } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { RevokeButton } from './RevokeButton';
 
@@ -50,15 +49,7 @@ function DetailLine({
 
 export function TokenCard({ token }: { token: AssistantToken }): ReactElement {
   const { t } = useTranslation();
-  const context = {
-    now: useCurrentTime(),
-    hasSubscription: useAccessLevel() === 'active',
-  };
-  const { state, lastUse, access, expiry } = describeToken(
-    token,
-    context,
-    useFormatter(),
-  );
+  const { state, lastUse, access, expiry } = useTokenDescription(token);
   return (
     <Card>
       <CardHeading

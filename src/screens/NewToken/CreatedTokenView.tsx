@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMcpConfiguration } from '../../assistant/formatMcpConfiguration';
+import { Field } from '../../components/form';
 import { ScreenHeader, ScrollScreen } from '../../components/layout';
 import {
   Banner,
@@ -12,6 +13,7 @@ import {
   Text,
 } from '../../components/ui';
 import { CodeBlock } from './CodeBlock';
+import { TokenSummary } from './TokenSummary';
 import { useTokenCopy } from './useTokenCopy';
 
 const FORMATS = ['configuration', 'token'] as const;
@@ -53,12 +55,9 @@ export function CreatedTokenView({
         </>
       }
     >
-      <Banner
-        tone="warning"
-        icon="key"
-        message={t('assistant.created.warning')}
-      />
+      <TokenSummary token={createdToken} />
       <Card>
+        <Banner tone="warning" message={t('assistant.created.warning')} />
         <SegmentedControl
           label={t('assistant.created.format')}
           segments={FORMATS.map(value => ({
@@ -68,10 +67,15 @@ export function CreatedTokenView({
           value={format}
           onChange={setFormat}
         />
-        <Text variant="label" weight="regular" color="textMuted" selectable>
-          {t(`assistant.created.${format}.hint`, { url: createdToken.mcpUrl })}
+        <Text variant="label" weight="regular" color="textMuted">
+          {t(`assistant.created.${format}.hint`)}
         </Text>
         <CodeBlock text={text} />
+        {format === 'token' && (
+          <Field label={t('assistant.created.address')}>
+            <CodeBlock text={createdToken.mcpUrl} />
+          </Field>
+        )}
       </Card>
     </ScrollScreen>
   );
