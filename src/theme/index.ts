@@ -14,4 +14,5 @@ export {
   type FontWeight,
   type TextVariant,
 } from './typography';
+export { useIsShortWindow } from './useIsShortWindow';
 export { useIsTablet } from './useIsTablet';

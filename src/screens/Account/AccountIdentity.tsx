@@ -18,7 +18,7 @@ export function AccountIdentity({
     <View style={styles.row}>
       <IconTile icon="user" color="accent" size={sizes.touchTarget} />
       <View style={styles.texts}>
-        <Text weight="medium">
+        <Text weight="medium" numberOfLines={1} ellipsizeMode="middle">
           {accountState.account?.email ?? formatter.t('account.signedOutTitle')}
         </Text>
         <Text variant="caption" color="textMuted">

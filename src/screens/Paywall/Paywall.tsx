@@ -2,18 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAccountState } from '../../account/hooks';
 import { ScrollScreen } from '../../components/layout';
-import {
-  Banner,
-  Button,
-  IconButton,
-  ListCard,
-  ListRow,
-  Text,
-} from '../../components/ui';
+import { Banner, IconButton, ListCard, ListRow } from '../../components/ui';
 import { spacing } from '../../theme';
-import { LegalLinks } from '../Legal/LegalLinks';
+import { PaywallActions } from './PaywallActions';
 import { PaywallHero } from './PaywallHero';
 import { PriceCard } from './PriceCard';
 import { useProduct } from './useProduct';
@@ -25,15 +17,9 @@ const BENEFITS = [
   { name: 'assistants', icon: 'wand-magic-sparkles', color: 'purple' },
 ] as const;
 
-export function Paywall({
-  runningAction,
-  notice,
-  purchaseSubscription,
-  restorePurchase,
-}: PurchaseActions): ReactElement {
+export function Paywall({ notice, ...actions }: PurchaseActions): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { account } = useAccountState();
   const { product, loadProduct } = useProduct();
 
   const header = (
@@ -70,38 +56,11 @@ export function Paywall({
             message={t('paywall.notice.storeUnavailable')}
           />
         )}
-        <View style={styles.actions}>
-          {product === 'unavailable' ? (
-            <Button label={t('common.tryAgain')} onPress={loadProduct} />
-          ) : (
-            <Button
-              label={t('paywall.subscribe')}
-              isLoading={runningAction === 'purchase'}
-              isDisabled={product === 'loading' || runningAction === 'restore'}
-              onPress={purchaseSubscription}
-            />
-          )}
-          <View style={styles.links}>
-            <Button
-              variant="link"
-              label={t('paywall.restore')}
-              isLoading={runningAction === 'restore'}
-              isDisabled={runningAction === 'purchase'}
-              onPress={restorePurchase}
-            />
-            {!account && (
-              <Button
-                variant="link"
-                label={t('account.signIn')}
-                onPress={() => navigation.navigate('SignIn')}
-              />
-            )}
-          </View>
-          <Text variant="caption" color="textMuted" align="center">
-            {t('paywall.renewalTerms')}
-          </Text>
-          <LegalLinks />
-        </View>
+        <PaywallActions
+          {...actions}
+          product={product}
+          loadProduct={loadProduct}
+        />
       </View>
     </ScrollScreen>
   );
@@ -119,13 +78,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     width: '100%',
     maxWidth: 460,
-  },
-  actions: { marginTop: 'auto', marginBottom: -spacing.lg },
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.xxl,
-    marginVertical: spacing.xs,
   },
 });

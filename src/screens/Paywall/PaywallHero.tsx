@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 import { IconTile, Text } from '../../components/ui';
-import { spacing, useTheme } from '../../theme';
+import { spacing, useIsShortWindow, useTheme } from '../../theme';
 
 /** The app icon (assets/icon.svg), whose colors are the same in both themes. */
 function AppMark(): ReactElement {
@@ -43,15 +43,18 @@ function DashedLine(): ReactElement {
 
 export function PaywallHero(): ReactElement {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.hero}>
-      <View aria-hidden style={styles.illustration}>
-        <IconTile icon="weight-scale" color="teal" size={44} />
-        <DashedLine />
-        <AppMark />
-        <DashedLine />
-        <IconTile icon="wand-magic-sparkles" color="purple" size={44} />
-      </View>
+      {!isShortWindow && (
+        <View aria-hidden style={styles.illustration}>
+          <IconTile icon="weight-scale" color="teal" size={44} />
+          <DashedLine />
+          <AppMark />
+          <DashedLine />
+          <IconTile icon="wand-magic-sparkles" color="purple" size={44} />
+        </View>
+      )}
       <Text variant="title" role="heading" align="center">
         {t('paywall.title')}
       </Text>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ScreenHeader, ScrollScreen } from '../../components/layout';
 import { IconTile, Text, type IconName } from '../../components/ui';
-import { spacing } from '../../theme';
+import { spacing, useIsShortWindow } from '../../theme';
 
 interface SignInStepProps {
   icon: IconName;
@@ -22,13 +22,14 @@ export function SignInStep({
   children,
 }: SignInStepProps): ReactElement {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   return (
     <ScrollScreen
       header={<ScreenHeader title={t('account.signIn')} />}
       footer={footer}
     >
       <View style={styles.introduction}>
-        <IconTile icon={icon} color="accent" size={56} />
+        {!isShortWindow && <IconTile icon={icon} color="accent" size={56} />}
         <Text
           variant="heading"
           role="heading"
