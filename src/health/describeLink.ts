@@ -22,6 +22,8 @@ export type LinkRepair =
 /** Holds only primitives, so that a shallow comparison detects every change. */
 export interface LinkNotice extends Omit<SourceNotice, 'action'> {
   state: NoticeState;
+  /** `label` where there is more room than on a tile. */
+  fullLabel: string;
   repair: LinkRepair | null;
 }
 
@@ -74,10 +76,12 @@ export function describeLink(
     return null;
   }
 
+  const tileState = state === 'noAccessOrData' ? 'noData' : state;
   const notice: LinkNotice = {
     ...NOTICE_STYLES[state],
     state,
-    label: t(`health.states.${state}.label`),
+    label: t(`health.states.${tileState}.label`),
+    fullLabel: t(`health.states.${state}.label`),
     message: t(`health.states.${state}.message`, {
       store: t(`health.stores.${storeKind}`),
       date: formatDate(metric.importStartDate ?? currentDate, 'long'),

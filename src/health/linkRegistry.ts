@@ -19,6 +19,7 @@ export interface LinkStatus {
   state: ImportOutcome | 'importing';
   /** From 0 to 1, while `state` is `importing`. */
   progressFraction: number;
+  /** Null until an import finds data. */
   lastImportedAt: Timestamp | null;
 }
 
@@ -41,10 +42,14 @@ export interface LinkRegistry {
 }
 
 function createStatus(
-  { lastImportedAt }: HealthLink,
+  { lastImportedAt, checkpoint }: HealthLink,
   state: LinkStatus['state'] = lastImportedAt ? 'imported' : 'importing',
 ): LinkStatus {
-  return { state, progressFraction: 0, lastImportedAt };
+  return {
+    state,
+    progressFraction: 0,
+    lastImportedAt: checkpoint ? lastImportedAt : null,
+  };
 }
 
 export function createLinkRegistry(device: DeviceServices): LinkRegistry {

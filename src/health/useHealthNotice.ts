@@ -4,28 +4,29 @@ import { useServices } from '../services/ServicesContext';
 import type { SourceNotice } from '../sources/Source';
 import { useFormatter } from '../store/hooks';
 import { describeLink, type LinkNotice, type LinkRepair } from './describeLink';
+import { findHealthType } from './healthLink';
 import { useHealthImportState } from './hooks';
 import { useHealthAction } from './useHealthAction';
 
 async function repairLink(
   { healthImport, platform: { health } }: Services,
-  metricId: string,
+  metric: Metric,
   repair: LinkRepair,
 ): Promise<void> {
   switch (repair) {
     case 'importHere':
-      return healthImport.linkMetric(metricId);
+      return healthImport.linkMetric(metric.id);
     case 'retry':
-      return healthImport.retryImport(metricId);
+      return healthImport.retryImport(metric.id);
     case 'openSettings':
       return health.openSettings();
     case 'update':
       return health.openUpdatePage?.();
     case 'allowAccess': {
-      await healthImport.retryImport(metricId);
-      const { statusesByMetricId } = healthImport.store.getState();
+      await healthImport.retryImport(metric.id);
+      const healthType = findHealthType(metric);
       // After two denials, Android no longer shows the prompt.
-      if (statusesByMetricId.get(metricId)?.state === 'noAccess') {
+      if (healthType && (await health.checkAccess(healthType)) === 'denied') {
         await health.openSettings();
       }
     }
@@ -54,7 +55,7 @@ export function useHealthNotice(
       label: t(`health.actions.${repair}`, {
         store: t(`health.stores.${kind}`),
       }),
-      onPress: () => runAction(() => repairLink(services, metric.id, repair)),
+      onPress: () => runAction(() => repairLink(services, metric, repair)),
     },
   };
 }

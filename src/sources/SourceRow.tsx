@@ -45,9 +45,10 @@ export function LinkedMetricRow({
       {...getIconProps({ source, hasIcon })}
       title={source.name}
       subtitle={subtitle}
+      maxSubtitleLines={2}
       accessory={
         <View style={styles.value}>
-          <ValueText valueText={valueText} unit={metric.unit} />
+          <ValueText valueText={valueText} unit={metric.unit} maxLength={10} />
         </View>
       }
       onPress={() =>
@@ -97,5 +98,5 @@ export function SourceRow({ source, hasIcon }: SourceRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '35%' },
 });

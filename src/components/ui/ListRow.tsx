@@ -10,6 +10,8 @@ interface ListRowProps {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
+  /** For a subtitle made of the user's names, which can be long. */
+  maxSubtitleLines?: number;
   icon?: IconName;
   iconColor?: ColorName;
   /** Muted text at the end of the row. */
@@ -26,6 +28,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  maxSubtitleLines,
   icon,
   iconColor = 'accent',
   detail,
@@ -42,7 +45,11 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textMuted">
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={maxSubtitleLines}
+          >
             {subtitle}
           </Text>
         ) : null}

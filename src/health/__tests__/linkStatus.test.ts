@@ -76,14 +76,14 @@ it.each([
   [{ availability: 'unavailable' }, 'Unavailable', null],
 ])(
   'describes a link to an empty store with %j as "%s"',
-  async (settings, label, repair) => {
+  async (settings, fullLabel, repair) => {
     const fixture = createHealthFixture();
     fixture.health.updateSettings(settings);
 
     await fixture.healthImport.linkMetric(METRIC_ID);
 
     expect(getNotice(buildHealthMetric(), fixture)).toMatchObject({
-      label,
+      fullLabel,
       repair,
     });
   },

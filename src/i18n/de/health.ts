@@ -19,7 +19,7 @@ export const health: Translations['health'] = {
     restingHeartRate: 'Ein Wert pro Tag',
     sleep: 'Schlafdauer pro Nacht',
     activeCalories: 'Durch Bewegung verbrannt',
-    workouts: 'Ihre Kalorien pro Tag',
+    workouts: 'Kalorien pro Tag',
   },
   stepsUnit: 'Schritte',
   intro:

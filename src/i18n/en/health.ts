@@ -17,7 +17,7 @@ export const health = {
     restingHeartRate: 'One value a day',
     sleep: 'Time asleep each night',
     activeCalories: 'Burned by moving',
-    workouts: 'Their calories per day',
+    workouts: 'Calories per day',
   },
   stepsUnit: 'steps',
   intro:

@@ -38,7 +38,7 @@ export function LinkCard({
       </View>
       <View style={styles.status}>
         <Badge
-          label={notice?.label ?? t('health.states.imported.label')}
+          label={notice?.fullLabel ?? t('health.states.imported.label')}
           tone={notice?.tone ?? 'success'}
         />
         {lastImportedAt && (

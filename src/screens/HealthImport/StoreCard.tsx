@@ -1,14 +1,12 @@
 import { calculateAverage } from '@rangeline/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, Card, IconTile, Text } from '../../components/ui';
+import { Button, Card, CardHeading, Text } from '../../components/ui';
 import type { Formatter } from '../../format/createFormatter';
 import { useHealthImportState, useHealthStoreName } from '../../health/hooks';
 import type { LinkStatus } from '../../health/linkRegistry';
 import { useServices } from '../../services/ServicesContext';
 import { useCurrentTime, useFormatter } from '../../store/hooks';
-import { sizes, spacing } from '../../theme';
 
 function describeStatuses(
   statuses: LinkStatus[],
@@ -66,15 +64,12 @@ export function StoreCard(): ReactElement {
   ]);
   return (
     <Card tint="red">
-      <View style={styles.heading}>
-        <IconTile icon="heart-pulse" color="red" size={sizes.touchTarget} />
-        <View style={styles.texts}>
-          <Text weight="medium">{storeName}</Text>
-          <Text variant="caption" color="textMuted">
-            {describeStatuses(statuses, now, formatter)}
-          </Text>
-        </View>
-      </View>
+      <CardHeading
+        icon="heart-pulse"
+        color="red"
+        title={storeName}
+        subtitle={describeStatuses(statuses, now, formatter)}
+      />
       {statuses.length > 0 ? (
         <ImportNowButton />
       ) : (
@@ -85,8 +80,3 @@ export function StoreCard(): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
-});

@@ -36,8 +36,9 @@ async function renderHealth({
 
 it('opens from the Settings row, which counts the links', async () => {
   await renderHealth({ path: 'settings' });
+  await screen.findByText('1 linked');
 
-  await pressButton(/Health import.*1 linked/);
+  await pressButton('Health import');
 
   expect(await screen.findByText('Active')).toBeOnTheScreen();
   expect(screen.getAllByText('Last import just now')).toHaveLength(2);
