@@ -57,4 +57,8 @@ test('track with an existing metric', async ({
 
   await device.pressButton(/ kg$/);
   await saveScreenshot(device, 'track-existing');
+
+  await device.selectOption(t('metricEditor.aggregation.sum'));
+  await device.selectOption('st');
+  await saveScreenshot(device, 'track-warnings');
 });

@@ -3,20 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProgressBar } from '../ui';
 
-/** Renders nothing once the history of every linked metric is complete. */
 export function ImportProgressBar({
   provider: { connection, color },
 }: {
   provider: Provider;
-}): ReactElement | null {
+}): ReactElement {
   const { t } = useTranslation();
-  if (!connection?.importProgress) {
-    return null;
-  }
   return (
     <ProgressBar
       label={t('connections.progress.label')}
-      fraction={connection.importProgress.fraction}
+      fraction={connection?.importProgress?.fraction ?? 0}
       color={color}
     />
   );

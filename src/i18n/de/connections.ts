@@ -35,7 +35,7 @@ export const connections: Translations['connections'] = {
     importing: { badge: 'Import läuft', headline: 'Verlauf wird importiert' },
     slow: { badge: 'Langsam', headline: 'Es dauert länger als sonst' },
     overdue: { badge: 'Nicht aktuell', headline: 'Länger kein Abruf' },
-    error: { badge: 'Problem', headline: 'Letzter Abruf fehlgeschlagen' },
+    error: { badge: 'Problem', headline: 'Abruf gerade nicht möglich' },
     revoked: { badge: 'Kein Zugriff', headline: 'Zugriff beendet' },
     paused: { badge: 'Pausiert', headline: 'Der Import pausiert' },
     disconnected: { badge: 'Getrennt', headline: 'Nicht verbunden' },
@@ -143,7 +143,7 @@ export const connections: Translations['connections'] = {
     title: 'So funktioniert es',
     consent: {
       title: 'Du wählst, was du teilst',
-      hint: 'Bei {{name}} anmelden und jederzeit wieder trennen',
+      hint: 'Du kannst {{name}} jederzeit trennen',
     },
     history: {
       title: 'Ein Jahr Verlauf',
@@ -151,7 +151,7 @@ export const connections: Translations['connections'] = {
     },
     updates: {
       title: 'Jede Stunde neue Werte',
-      hint: 'Auf all deinen Geräten, auch bei geschlossener App',
+      hint: 'Sie kommen auf all deinen Geräten an',
     },
   },
   activity: {

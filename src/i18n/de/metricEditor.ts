@@ -16,6 +16,9 @@ export const metricEditor: Translations['metricEditor'] = {
     last: 'Letzter',
     sum: 'Summe',
     avg: 'Mittel',
+    mismatch:
+      '{{name}} braucht „{{suggested}}“ für mehrere Werte an einem Tag. Diese Kennzahl nutzt „{{current}}“.',
+    useSuggested: '„{{suggested}}“ verwenden',
     examples: {
       last: 'Erst 75, dann 74 gewogen: Der Tag zeigt 74.',
       sum: 'Erst 250, dann 500 getrunken: Der Tag zeigt 750.',

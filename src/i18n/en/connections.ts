@@ -33,7 +33,7 @@ export const connections = {
     importing: { badge: 'Importing', headline: 'Importing history' },
     slow: { badge: 'Slow', headline: 'Taking longer than usual' },
     overdue: { badge: 'Not current', headline: 'No recent sync' },
-    error: { badge: 'Problem', headline: 'The last sync failed' },
+    error: { badge: 'Problem', headline: 'Cannot sync right now' },
     revoked: { badge: 'Access ended', headline: 'Access ended' },
     paused: { badge: 'Paused', headline: 'Imports are paused' },
     disconnected: { badge: 'Disconnected', headline: 'Not connected' },
@@ -134,7 +134,7 @@ export const connections = {
     title: 'How it works',
     consent: {
       title: 'You choose what to share',
-      hint: 'Sign in at {{name}}, and disconnect any time',
+      hint: 'Disconnect {{name}} at any time',
     },
     history: {
       title: 'A year of history',
@@ -142,7 +142,7 @@ export const connections = {
     },
     updates: {
       title: 'New values every hour',
-      hint: 'On all your devices, even while the app is closed',
+      hint: 'They arrive on all your devices',
     },
   },
   activity: {

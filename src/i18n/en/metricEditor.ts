@@ -14,6 +14,9 @@ export const metricEditor = {
     last: 'Last',
     sum: 'Sum',
     avg: 'Average',
+    mismatch:
+      '{{name}} needs “{{suggested}}” for several values in one day. This metric uses “{{current}}”.',
+    useSuggested: 'Use “{{suggested}}”',
     examples: {
       last: 'Weigh 75, then 74: the day shows 74.',
       sum: 'Drink 250, then 500: the day shows 750.',

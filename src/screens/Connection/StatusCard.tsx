@@ -24,7 +24,7 @@ export function StatusCard({ provider }: { provider: Provider }): ReactElement {
         title={headline}
         subtitle={summary}
       />
-      <ImportProgressBar provider={provider} />
+      {state === 'importing' && <ImportProgressBar provider={provider} />}
       {problem && <Banner tone={tone} icon={icon} message={problem.message} />}
       {connection && (
         <View style={styles.buttons}>

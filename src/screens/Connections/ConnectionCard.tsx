@@ -22,7 +22,7 @@ export function ConnectionCard({
 }: ConnectionCardProps): ReactElement {
   const navigation = useNavigation();
   const { id: providerId, name, connection } = provider;
-  const { tone, icon, badgeLabel, summary, problem } =
+  const { state, tone, icon, badgeLabel, summary, problem } =
     useConnectionDescription(provider);
   return (
     <Card>
@@ -38,7 +38,7 @@ export function ConnectionCard({
           accessory={<Badge label={badgeLabel} tone={tone} />}
         />
       </Touchable>
-      <ImportProgressBar provider={provider} />
+      {state === 'importing' && <ImportProgressBar provider={provider} />}
       {problem && <Banner tone={tone} icon={icon} message={problem.message} />}
       {problem?.repair === 'reconnect' && (
         <ConnectButton provider={provider} isCompact />

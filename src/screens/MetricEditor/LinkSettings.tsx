@@ -9,6 +9,7 @@ import { SegmentedControl, Text } from '../../components/ui';
 import type { Formatter } from '../../format/createFormatter';
 import type { Source } from '../../sources';
 import { useFormatter } from '../../store/hooks';
+import { AggregationBanner } from './AggregationBanner';
 import { UnitChangeBanner } from './UnitChangeBanner';
 import type { MetricEditor } from './useMetricEditor';
 
@@ -55,6 +56,7 @@ export function LinkSettings({
         </Field>
       )}
       {editor.isNewLink && <UnitChangeBanner editor={editor} />}
+      {editor.isNewLink && <AggregationBanner editor={editor} />}
       <Text variant="caption" color="textMuted">
         {describeImport(editor, formatter)}
       </Text>

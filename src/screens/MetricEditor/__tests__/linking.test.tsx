@@ -115,6 +115,16 @@ describe('in the editor', () => {
     expect(getMetric().importStartDate).toBe('2027-01-08');
   });
 
+  it('offers the aggregation that the source needs', async () => {
+    await renderConnectedApp(EDITOR_PATH, buildMetric({ aggregation: 'last' }));
+    await selectOption('A service');
+    await selectOption(/Steps/);
+
+    await pressButton('Use “Sum”');
+
+    expect(screen.getByRole('radio', { name: 'Sum' })).toBeChecked();
+  });
+
   it('requires a source once A service is selected', async () => {
     await renderApp({
       rows: { dashboards: [buildDashboard()], metrics: [buildMetric()] },
