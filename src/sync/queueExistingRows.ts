@@ -1,4 +1,4 @@
-import { isLive, type Metric } from '@rangeline/core';
+import { isLive, type Entry, type Metric } from '@rangeline/core';
 import { selectTrackedMetric } from '../store/tracker';
 import { yieldToUi, type CycleContext } from './cycleContext';
 
@@ -23,15 +23,24 @@ function queueDashboardsAndMetrics({
   return unqueuedMetricIds;
 }
 
-function queueMilestones(
-  { repositories, syncQueue }: CycleContext,
+async function queueHistory(
+  { repositories, syncQueue, signal }: CycleContext,
   metric: Metric,
-): void {
-  const milestones = repositories.milestones.listRows();
-  syncQueue.enqueueRows({
-    metrics: [metric],
-    milestones: milestones.filter(({ metricId }) => metricId === metric.id),
-  });
+): Promise<void> {
+  let entries: Entry[] = [];
+  for (const month of repositories.entries.listMonths(metric.id)) {
+    entries = entries.concat(repositories.entries.readMonth(metric.id, month));
+    if (entries.length >= ENTRIES_BETWEEN_YIELDS) {
+      syncQueue.enqueueRows({ entries });
+      entries = [];
+      await yieldToUi(signal);
+    }
+  }
+  const milestones = repositories.milestones
+    .listRows()
+    .filter(({ metricId }) => metricId === metric.id);
+  syncQueue.enqueueRows({ metrics: [metric], milestones, entries });
+  await yieldToUi(signal);
 }
 
 /**
@@ -39,32 +48,20 @@ function queueMilestones(
  * metric stays in `unqueuedMetricIds`, so its history follows if it is ever restored.
  */
 export async function queueExistingRows(context: CycleContext): Promise<void> {
-  const { repositories, syncQueue, tracker, checkpoints, signal } = context;
+  const { tracker, checkpoints } = context;
   const metricIds = new Set(
     checkpoints.getCheckpoint().unqueuedMetricIds ??
       queueDashboardsAndMetrics(context),
   );
-  let entryCountSinceYield = 0;
-
   for (const metricId of metricIds) {
     const trackedMetric = selectTrackedMetric(
       tracker.store.getState(),
       metricId,
     );
-    if (!trackedMetric) {
-      continue;
+    if (trackedMetric) {
+      await queueHistory(context, trackedMetric.metric);
+      metricIds.delete(metricId);
+      checkpoints.updateCheckpoint({ unqueuedMetricIds: [...metricIds] });
     }
-    queueMilestones(context, trackedMetric.metric);
-    for (const month of repositories.entries.listMonths(metricId)) {
-      const entries = [...repositories.entries.readMonth(metricId, month)];
-      syncQueue.enqueueRows({ entries });
-      entryCountSinceYield += entries.length;
-      if (entryCountSinceYield >= ENTRIES_BETWEEN_YIELDS) {
-        entryCountSinceYield = 0;
-        await yieldToUi(signal);
-      }
-    }
-    metricIds.delete(metricId);
-    checkpoints.updateCheckpoint({ unqueuedMetricIds: [...metricIds] });
   }
 }

@@ -12,10 +12,11 @@ export interface RowKeys {
   ids: string[];
 }
 
-const rowKeysSchema = z.object({
+const segmentSchema = z.object({
   table: z.enum(TABLE_NAMES),
   metricId: z.string().optional(),
-  ids: z.array(z.string()),
+  // One comma-separated string, so that start-up does not validate each id.
+  ids: z.string().transform(text => text.split(',')),
 });
 
 /** A durable set of row keys. It is stored in bounded segments, so a write never grows with the set. */
@@ -50,7 +51,10 @@ export function createRowKeySet(storage: JsonStorage): RowKeySet {
       storage.removeValue(SEGMENT_PREFIX + index);
       segmentsByIndex.delete(index);
     } else {
-      storage.writeValue(SEGMENT_PREFIX + index, segment);
+      storage.writeValue(SEGMENT_PREFIX + index, {
+        ...segment,
+        ids: segment.ids.join(','),
+      });
       cacheSegment(index, segment);
     }
   }
@@ -70,7 +74,7 @@ export function createRowKeySet(storage: JsonStorage): RowKeySet {
 
   for (const key of storage.listKeys(SEGMENT_PREFIX)) {
     const index = Number(key.slice(SEGMENT_PREFIX.length));
-    const segment = storage.readValue(key, rowKeysSchema);
+    const segment = storage.readValue(key, segmentSchema);
     nextIndex = Math.max(nextIndex, index + 1);
     if (segment) {
       cacheSegment(index, segment);
