@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { SAMPLE_IDS } from '../sampleData';
 import { test } from './harness';
 
@@ -54,6 +55,31 @@ test('dashboard', async ({ openDevice, saveScreenshot, t }) => {
 
   await device.openLink('dashboards/deleted');
   await saveScreenshot(device, 'dashboard-missing');
+});
+
+test('reordering', async ({ openDevice, saveScreenshot }) => {
+  const device = await openDevice({
+    dataSet: 'sample',
+    path: `dashboards/${SAMPLE_IDS.fitness}`,
+  });
+  await device.getButton(/^Weight, /).hover();
+  await device.page.mouse.down();
+  await expect
+    .poll(() =>
+      device
+        .getButton(/^Weight, /)
+        .evaluate(
+          tile => tile.getBoundingClientRect().width / tile.clientWidth,
+        ),
+    )
+    .toBeGreaterThan(1.03);
+  await saveScreenshot(device, 'dashboard-reordering');
+});
+
+test('rotation', async ({ openDevice, saveScreenshot }) => {
+  const device = await openDevice({ viewport: { width: 1180, height: 820 } });
+  await device.page.setViewportSize({ width: 820, height: 1180 });
+  await saveScreenshot(device, 'tablet-portrait');
 });
 
 test('dashboard editor', async ({ openDevice, saveScreenshot, t }) => {

@@ -4,6 +4,9 @@ import { buildDashboard, buildMetric } from '../builders';
 import { fillField, pressButton } from '../interactions';
 import { renderApp } from '../renderApp';
 
+// The list mounts further rows on a timer, which would run outside `act`.
+jest.useFakeTimers();
+
 it('acceptance 9: searching three metrics for "wei" lists only Weight', async () => {
   const metrics = ['Weight', 'Steps', 'Sleep'].map(name =>
     buildMetric({ id: uuidv4(), name }),

@@ -7,6 +7,7 @@ import { Touchable } from '../../components/ui';
 import { useServices } from '../../services/ServicesContext';
 import { useSourceNotice } from '../../sources';
 import type { TrackedMetric } from '../../store/tracker';
+import { createStylesHook, radii } from '../../theme';
 import { AddValueButton } from './AddValueButton';
 import { TileCard } from './TileCard';
 
@@ -33,6 +34,7 @@ export function MetricTile({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { haptics } = useServices().platform;
+  const styles = useStyles();
   const { metric } = trackedMetric;
   const reading = useReading(trackedMetric);
   const notice = useSourceNotice(metric);
@@ -46,7 +48,7 @@ export function MetricTile({
   ].filter(action => action !== false);
 
   return (
-    <View>
+    <View style={styles.tile}>
       <Touchable
         aria-label={[reading.spokenLabel, notice?.label]
           .filter(Boolean)
@@ -75,3 +77,8 @@ export function MetricTile({
     </View>
   );
 }
+
+const useStyles = createStylesHook(({ colors }) => ({
+  // Opaque, or a lifted tile's shadow would show through its pressed card.
+  tile: { backgroundColor: colors.surface, borderRadius: radii.card },
+}));

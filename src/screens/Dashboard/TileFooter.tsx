@@ -29,7 +29,11 @@ export function TileFooter({ reading, notice }: TileFooterProps): ReactElement {
   return (
     <View style={styles.footer}>
       <TileChange reading={reading} notice={notice} />
-      <Text variant="caption" color="textMuted" style={styles.day}>
+      <Text
+        variant="caption"
+        color="textMuted"
+        style={reading.summary.current && styles.day}
+      >
         {reading.dayText}
       </Text>
     </View>

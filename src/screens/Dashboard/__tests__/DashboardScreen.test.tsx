@@ -8,11 +8,16 @@ import {
   DASHBOARD_ID,
   TODAY,
 } from '../../../../test/builders';
+import { createTestPlatform } from '../../../../test/createTestPlatform';
 import { fillField, pressButton } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
 
-function renderDashboard(rows: Partial<RowSet> = {}) {
+function renderDashboard(
+  rows: Partial<RowSet> = {},
+  platform = createTestPlatform(),
+) {
   return renderApp({
+    platform,
     rows: { dashboards: [buildDashboard()], metrics: [buildMetric()], ...rows },
     path: `dashboards/${DASHBOARD_ID}`,
   });
@@ -106,9 +111,10 @@ describe('staying open past midnight', () => {
   afterEach(() => jest.useRealTimers());
 
   async function renderAndPassMidnight(rows: Partial<RowSet>) {
-    const { platform } = await renderDashboard(rows);
+    const platform = createTestPlatform({ now: '2027-01-09T23:59:59Z' });
+    await renderDashboard(rows, platform);
     platform.clock.setTime('2027-01-10T00:00:00Z');
-    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    await act(async () => jest.advanceTimersByTime(1000));
   }
 
   it('turns "Today" into "Yesterday"', async () => {

@@ -5,6 +5,9 @@ import { buildDashboard, buildMetric } from '../../../../test/builders';
 import { fillField, pressButton } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
 
+// The list mounts further rows on a timer, which would run outside `act`.
+jest.useFakeTimers();
+
 const KITCHEN = buildDashboard({
   id: uuidv4(),
   name: 'Kitchen',
