@@ -26,7 +26,7 @@ export const dashboards: Translations['dashboards'] = {
     newPhone: 'Neues Handy?',
     signIn: 'Anmelden',
     or: 'oder',
-    restore: 'Backup wiederherstellen',
+    restore: 'Backup laden',
   },
   starters: {
     fitness: 'Fitness',

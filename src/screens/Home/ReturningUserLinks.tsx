@@ -33,6 +33,13 @@ export function ReturningUserLinks(): ReactElement {
         label={t('dashboards.welcome.signIn')}
         onPress={() => navigation.navigate('SignIn')}
       />
+      <Text variant="label" color="textMuted">
+        {t('dashboards.welcome.or')}
+      </Text>
+      <InlineLink
+        label={t('dashboards.welcome.restore')}
+        onPress={() => navigation.navigate('Restore')}
+      />
     </View>
   );
 }
