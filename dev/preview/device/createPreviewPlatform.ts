@@ -51,7 +51,7 @@ export function createPreviewPlatform(
     httpClient: axios.create({ baseURL: backendUrl }),
     keystore: createFakeKeystore(storage.system),
     billing: createFakeBilling(clock, storage.system),
-    notifications: createFakeNotifications(clock),
+    notifications: createFakeNotifications(clock, storage.system),
     health: createFakeHealthStore(clock, storage.system, HEALTH_READ_DELAY_MS),
     widgets: createFakeWidgets(),
     files: createBrowserFiles(),
