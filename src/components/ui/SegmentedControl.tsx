@@ -85,7 +85,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.capsule,
     overflow: 'hidden',
   },
