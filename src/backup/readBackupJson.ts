@@ -11,7 +11,8 @@ import {
   MAX_BACKUP_BYTE_COUNT,
 } from './backupFormat';
 
-const BACKUP_ENDING = /\]\s*\}$/;
+/** The end of the last list and of the object, with no field after it. */
+const BACKUP_ENDING = /\][\s,]*\}[^"]*$/;
 
 const headerSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
@@ -46,9 +47,13 @@ export async function readBackupJson(file: PickedFile): Promise<unknown> {
   });
   // `trim` also removes a byte-order mark.
   const json = parseJson(text.trim());
-  const header = headerSchema.safeParse(json).data;
-  if (!header) {
-    throw new BackupError('notBackup');
+  const { data: header, error: headerError } = headerSchema.safeParse(json);
+  if (headerError) {
+    const [{ path }] = headerError.issues;
+    throw new BackupError(
+      path[0] === 'version' ? 'invalidField' : 'notBackup',
+      path,
+    );
   }
   if (header.version > BACKUP_VERSION) {
     throw new BackupError('newerVersion');

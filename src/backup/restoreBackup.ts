@@ -31,11 +31,14 @@ export async function restoreBackup(
   }
   // The upload waits, so that it does not slow down the merge.
   const resumeSync = await services.sync.pauseSync();
-  try {
-    return await mergeBackup(services, backup, reportProgress);
-  } catch (error) {
-    throw convertToBackupError(error, 'storageFailed');
-  } finally {
-    resumeSync();
+  const counts = await mergeBackup(services, backup, reportProgress)
+    .catch(error => {
+      throw convertToBackupError(error, 'storageFailed');
+    })
+    .finally(resumeSync);
+  if (backup.reminders.some(reminder => reminder.enabled)) {
+    // A new phone has never been asked, so its reminders would stay silent.
+    services.reminderScheduler.requestPermission();
   }
+  return counts;
 }

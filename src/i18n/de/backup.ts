@@ -26,14 +26,14 @@ export const backup: Translations['backup'] = {
     formatTitle: 'Format',
     backup: {
       title: 'Backup',
-      subtitle: 'Alles, zum Wiederherstellen hier oder auf einem neuen Handy',
+      subtitle: 'Alles, zum Wiederherstellen',
       hint: 'Bewahre es nicht nur auf diesem Gerät auf. Wer die Datei hat, kann sie lesen.',
       action: 'Backup exportieren',
       success: 'Backup exportiert',
     },
     csv: {
       title: 'Tabelle',
-      subtitle: 'Deine Werte als CSV, für Excel, Numbers oder Google Tabellen',
+      subtitle: 'Deine Werte als CSV-Datei',
       hint: 'Wähle beim Import das Komma als Trennzeichen und den Punkt als Dezimalzeichen. Wiederherstellen lässt sich nur ein Backup.',
       action: 'Tabelle exportieren',
       success: 'Tabelle exportiert',

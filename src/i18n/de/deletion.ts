@@ -18,7 +18,7 @@ export const deletion: Translations['deletion'] = {
   },
   account: 'Auch mein Konto löschen',
   subscriptionNotice:
-    'Ein Abo von Rangeline Plus endet dadurch nicht. Kündige es im Store, um nicht weiter zu zahlen.',
+    'Ein Abo endet dadurch nicht. Kündige es im Store, um nicht weiter zu zahlen.',
   signedOutNotice:
     'Du bist abgemeldet, daher bleiben die Daten von {{email}} erhalten. Melde dich an, um auch sie zu löschen.',
   confirmationLabel: 'Gib zur Bestätigung {{word}} ein',

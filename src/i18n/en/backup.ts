@@ -24,14 +24,14 @@ export const backup = {
     formatTitle: 'Format',
     backup: {
       title: 'Backup',
-      subtitle: 'Everything, to restore here or on a new phone',
+      subtitle: 'Everything, ready to restore',
       hint: 'Keep it somewhere other than this device. Anyone who has the file can read it.',
       action: 'Export backup',
       success: 'Backup exported',
     },
     csv: {
       title: 'Spreadsheet',
-      subtitle: 'Your values as CSV, for Excel, Numbers or Sheets',
+      subtitle: 'Your values as a CSV file',
       hint: 'A spreadsheet cannot be restored. To keep your data safe, export a backup too.',
       action: 'Export spreadsheet',
       success: 'Spreadsheet exported',

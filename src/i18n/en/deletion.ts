@@ -12,11 +12,11 @@ export const deletion = {
   accountData: {
     title: 'Everything in your account',
     subtitle:
-      'Synced data, connections and AI tokens. Other devices are signed out and keep their copy.',
+      'Synced data, connections and AI tokens. Your other devices are signed out, and each keeps its own copy.',
   },
   account: 'Also delete my account',
   subscriptionNotice:
-    'This does not cancel a Rangeline Plus subscription. Cancel it in the store to stop paying.',
+    'This does not cancel a subscription. To stop paying, cancel it in the store.',
   signedOutNotice:
     'You are signed out, so the data in {{email}} stays. Sign in to delete it too.',
   confirmationLabel: 'Type {{word}} to confirm',

@@ -65,8 +65,9 @@ async function readPickedText(uri: string): Promise<string> {
   if (copy.status === 'error') {
     throw new Error(`Cannot copy ${uri}: ${copy.copyError}`);
   }
+  const copyPath = decodeURI(copy.localUri.replace(/^file:/, ''));
   // Moved, so that `deleteTemporaryFiles` finds the copy if the app is killed while reading.
-  const uniqueDirectory = Util.dirname(copy.localUri);
+  const uniqueDirectory = Util.dirname(copyPath);
   const directory = await prepareTemporaryPath(Util.basename(uniqueDirectory));
   await FileSystem.mv(uniqueDirectory, directory);
   return readTextFile(`${directory}/${PICKED_FILE_NAME}`).finally(() =>

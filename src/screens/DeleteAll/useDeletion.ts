@@ -18,7 +18,7 @@ function classifyDeletionFailure(error: unknown): DeletionFailure {
   if (!(error instanceof ApiError)) {
     return 'storageFailed';
   }
-  if (error.status === 401 || error.code === 'signed_out') {
+  if (error.status === 401) {
     return 'signedOut';
   }
   return error.code === 'offline' ? 'offline' : 'unconfirmed';
