@@ -19,6 +19,8 @@ export interface FakeNotifications extends Notifications {
   setPermission(permission: 'granted' | 'denied'): void;
   /** The pending triggers, the earliest first. */
   listTriggers(): Trigger[];
+  /** What the notification center shows. */
+  listDeliveredTriggers(): Trigger[];
   /** Delivers and returns the triggers that the clock has reached. */
   deliverDueTriggers(): Trigger[];
   /** Delivers and returns the earliest trigger, whatever the time. */
@@ -35,6 +37,7 @@ export function createFakeNotifications(
 ): FakeNotifications {
   const urlEvents = createEmitter<string>();
   const triggersById = new Map<string, Trigger>();
+  let deliveredTriggers: Trigger[] = [];
   let initialUrl: string | null = null;
 
   function isDue({ dueAt }: Trigger): boolean {
@@ -71,6 +74,7 @@ export function createFakeNotifications(
     } else {
       triggersById.delete(id);
     }
+    deliveredTriggers.push(trigger);
     return trigger;
   }
 
@@ -86,12 +90,18 @@ export function createFakeNotifications(
       );
     },
     listTriggerIds: async () => [...triggersById.keys()],
-    async scheduleTriggers(triggers) {
-      await Promise.all(triggers.map(scheduleTrigger));
+    async scheduleTriggers(triggers, _labels, signal) {
+      if (!signal.aborted) {
+        await Promise.all(triggers.map(scheduleTrigger));
+      }
     },
     async cancelTriggers(triggerIds) {
       triggerIds.forEach(id => triggersById.delete(id));
     },
+    async dismissDeliveredNotifications() {
+      deliveredTriggers = [];
+    },
+    listDeliveredTriggers: () => deliveredTriggers,
     isPermissionDenied: () => storage.getString(PERMISSION_KEY) === 'denied',
     setPermission: permission => storage.setString(PERMISSION_KEY, permission),
     listTriggers,

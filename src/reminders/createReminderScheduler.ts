@@ -11,7 +11,7 @@ import {
   type ScheduleStatus,
 } from './reconcileTriggers';
 
-/** Keeps the system's triggers in step with the reminders. No method rejects. */
+/** Keeps the system's triggers consistent with the reminders. No method rejects. */
 export interface ReminderScheduler {
   store: StoreApi<ScheduleStatus>;
   /** Waits for a reconciliation that starts after this call. */
@@ -35,19 +35,24 @@ export function createReminderScheduler(
     problem: null,
     overLimitIds: [],
   }));
+  let stopController = new AbortController();
   let latestRun = Promise.resolve();
   let isRunQueued = false;
   let isRequestingPermission = false;
 
   async function runReconciliation(): Promise<void> {
+    const { signal } = stopController;
     isRunQueued = false;
-    // An open prompt would read as a denial. Its answer starts another run.
-    if (isRequestingPermission) {
+    if (signal.aborted) {
       return;
     }
     try {
       const activeReminders = listActiveReminders(device, reminders);
-      store.setState(await reconcileTriggers(device, activeReminders));
+      const status = await reconcileTriggers(device, activeReminders, signal);
+      // An open prompt would read as a denial. Its answer starts another run.
+      if (!isRequestingPermission) {
+        store.setState(status);
+      }
     } catch {
       store.setState({ problem: 'schedulingFailed' });
     }
@@ -79,6 +84,7 @@ export function createReminderScheduler(
   }
 
   function start(): Unsubscribe {
+    stopController = new AbortController();
     let previousInputs = serializeInputs();
 
     function reconcileIfChanged(): void {
@@ -91,6 +97,7 @@ export function createReminderScheduler(
 
     const stopFunctions = [
       reminders.store.subscribe(reconcileIfChanged),
+      // Notifies of a new language and of a new time zone.
       localization.store.subscribe(reconcileIfChanged),
       tracker.store.subscribe((state, previousState) => {
         if (!shallow(listMetrics(state), listMetrics(previousState))) {
@@ -98,6 +105,7 @@ export function createReminderScheduler(
         }
       }),
       lifecycle.onForeground(reconcileSchedule),
+      () => stopController.abort(),
     ];
     reconcileSchedule();
     return () => stopFunctions.forEach(stopListener => stopListener());

@@ -7,6 +7,8 @@ import {
 } from './occurrences';
 import { formatWeekday, listWeekdays, WEEKDAY_COUNT } from './weekdays';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function describeWeekdays(weekdays: number[], formatter: Formatter): string {
   const { t } = formatter;
   switch (weekdays.length) {
@@ -59,15 +61,16 @@ export function describeNextOccurrence(
   if (!occurrence) {
     return t('reminders.status.expired');
   }
+  const timeText = formatTime(time).replace(' ', NO_BREAK_SPACE);
   switch (countDaysBetween(currentDate, occurrence.date)) {
     case 0:
-      return t('reminders.status.nextToday', { time: formatTime(time) });
+      return t('reminders.status.nextToday', { time: timeText });
     case 1:
-      return t('reminders.status.nextTomorrow', { time: formatTime(time) });
+      return t('reminders.status.nextTomorrow', { time: timeText });
     default:
       return t('reminders.status.nextOnDate', {
         date: formatNearDate(occurrence.date, 'withWeekday'),
-        time: formatTime(time),
+        time: timeText,
       });
   }
 }

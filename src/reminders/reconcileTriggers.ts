@@ -35,6 +35,7 @@ export function listActiveReminders(
 async function replaceTriggers(
   { platform: { notifications }, localization }: DeviceServices,
   triggers: Trigger[],
+  signal: AbortSignal,
 ): Promise<void> {
   const plannedIds = new Set(triggers.map(({ id }) => id));
   const pendingIds = await notifications.listTriggerIds();
@@ -47,10 +48,11 @@ async function replaceTriggers(
   // offset changes, and a force stop removes the alarm of a trigger that stays listed.
   if (triggers.length > 0) {
     const { t } = localization.store.getState();
-    await notifications.scheduleTriggers(triggers, {
+    const labels = {
       channelName: t('reminders.title'),
       actionTitle: t('reminders.notification.action'),
-    });
+    };
+    await notifications.scheduleTriggers(triggers, labels, signal);
   }
 }
 
@@ -58,6 +60,7 @@ async function replaceTriggers(
 export async function reconcileTriggers(
   device: DeviceServices,
   activeReminders: ActiveReminder[],
+  signal: AbortSignal,
 ): Promise<ScheduleStatus> {
   const { notifications, clock } = device.platform;
   const hasPermission = await notifications.hasPermission();
@@ -67,7 +70,11 @@ export async function reconcileTriggers(
     { now: clock.getCurrentTime(), timeZone },
     notifications.maxTriggerCount,
   );
-  await replaceTriggers(device, hasPermission ? triggers : []);
+  await replaceTriggers(device, hasPermission ? triggers : [], signal);
+  // Delivered notifications show metric names, which must not outlast deleted data.
+  if (activeReminders.length === 0) {
+    await notifications.dismissDeliveredNotifications();
+  }
   const isDenied = !hasPermission && triggers.length > 0;
   return { problem: isDenied ? 'permissionDenied' : null, overLimitIds };
 }

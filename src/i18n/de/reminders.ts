@@ -7,7 +7,7 @@ export const reminders: Translations['reminders'] = {
   emptyMessage: 'Ein Hinweis, wenn ein neuer Wert ansteht',
   switchLabel: 'Erinnerung um {{time}}, {{schedule}}',
   notification: {
-    body: 'Wie sieht es aus? Trag deinen neuesten Wert ein.',
+    body: 'Wie sieht es aus? Trage deinen neuesten Wert ein.',
     action: 'Wert hinzufügen',
   },
   schedule: {

@@ -2,7 +2,7 @@ export const reminders = {
   title: 'Reminders',
   add: 'Add reminder',
   emptyTitle: 'Set a reminder',
-  emptyMessage: 'Get a nudge when it is time for a new value',
+  emptyMessage: 'Get a nudge to add a new value',
   switchLabel: 'Reminder at {{time}}, {{schedule}}',
   notification: {
     body: 'Time to check in. Add your latest value.',

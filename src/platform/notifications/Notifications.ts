@@ -45,6 +45,8 @@ export interface Notifications extends NotificationLinks {
   scheduleTriggers(
     triggers: Trigger[],
     labels: NotificationLabels,
+    signal: AbortSignal,
   ): Promise<void>;
   cancelTriggers(triggerIds: string[]): Promise<void>;
+  dismissDeliveredNotifications(): Promise<void>;
 }

@@ -26,5 +26,6 @@ export function createNativeNotifications(clock: Clock): Notifications {
     scheduleTriggers,
     cancelTriggers: triggerIds =>
       notifee.cancelTriggerNotifications(triggerIds),
+    dismissDeliveredNotifications: () => notifee.cancelDisplayedNotifications(),
   };
 }

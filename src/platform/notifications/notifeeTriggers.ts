@@ -20,7 +20,7 @@ const REPEAT_FREQUENCIES = {
   weekly: RepeatFrequency.WEEKLY,
 };
 
-/** Notifee parses text as HTML on Android, which would cut a name such as "Sleep <eight h". */
+/** Notifee parses text as HTML on Android, so markup in a metric's name would vanish. */
 function escapeAndroidHtml(text: string): string {
   return Platform.OS === 'android'
     ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
@@ -73,6 +73,7 @@ function buildTimestampTrigger({
 export async function scheduleTriggers(
   triggers: Trigger[],
   { channelName, actionTitle }: NotificationLabels,
+  signal: AbortSignal,
 ): Promise<void> {
   // Notifee ignores the channel on iOS and the categories on Android.
   await notifee.createChannel({
@@ -90,6 +91,9 @@ export async function scheduleTriggers(
 
   const errors: unknown[] = [];
   for (const trigger of triggers) {
+    if (signal.aborted) {
+      return;
+    }
     try {
       await notifee.createTriggerNotification(
         buildNotification(trigger, actionTitle),

@@ -36,7 +36,8 @@ export function ReminderRow({
     overLimitIds.includes(reminder.id),
   );
   const nextOccurrence = findNextOccurrence(reminder, useZonedTime());
-  const isOn = reminder.enabled && nextOccurrence !== undefined;
+  const isExpired = nextOccurrence === undefined;
+  const isOn = reminder.enabled && !isExpired;
 
   const time = formatter.formatTime(reminder.time);
   const schedule = describeRecurrence(reminder, formatter, languageTag);
@@ -66,16 +67,18 @@ export function ReminderRow({
           <Text variant="caption" color="textMuted">
             {schedule}
           </Text>
-          <Text variant="caption" color={isOverLimit ? 'warning' : 'textMuted'}>
-            {status}
-          </Text>
+          {(isOverLimit || isExpired) && (
+            <Text variant="caption" color={isExpired ? 'textMuted' : 'warning'}>
+              {status}
+            </Text>
+          )}
         </View>
       </Touchable>
       <Switch
         label={t('reminders.switchLabel', { time, schedule })}
         isOn={isOn}
         // A one-time reminder in the past needs a new date before it can be on.
-        onChange={nextOccurrence ? setEnabled : onEdit}
+        onChange={isExpired ? onEdit : setEnabled}
       />
     </View>
   );

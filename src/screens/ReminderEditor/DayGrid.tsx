@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Text, Touchable } from '../../components/ui';
 import { useServices } from '../../services/ServicesContext';
-import { createStylesHook, radii, sizes, spacing } from '../../theme';
+import { createStylesHook, radii, sizes } from '../../theme';
 
 const COLUMN_COUNT = 7;
 // Below this window width, seven cells would be narrower than a touch target.
