@@ -54,7 +54,7 @@ function createFetchRequest(
 ): Request {
   return new Request(url, {
     method,
-    headers: Object.entries(headers).map(([name, value]) => [
+    headers: Object.entries(headers).map(([name, value]): [string, string] => [
       name,
       String(value),
     ]),

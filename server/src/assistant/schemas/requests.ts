@@ -15,7 +15,7 @@ import { DEFAULT_PERIOD_DAYS } from '../limits';
 const MAX_TEXT_LENGTH = 200;
 
 const RECORDED_AT_FORMATS =
-  "a date (2026-03-20) or a time (2026-03-20T07:30) in the user's time zone, or a time with an offset (2026-03-20T06:30:00Z)";
+  "a date (2026-03-20) or a time (2026-03-20T07:30) in the user's time zone, or a time with seconds and an offset (2026-03-20T06:30:00Z)";
 
 const recordedAtSchema = z.union(
   [
