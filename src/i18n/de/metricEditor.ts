@@ -9,7 +9,7 @@ export const metricEditor: Translations['metricEditor'] = {
   optional: 'Optional',
   unitLocked: 'Solange die Kennzahl verknüpft ist, bleibt die Einheit fest.',
   unitNotConverted:
-    'Eine neue Einheit rechnet nichts um. Deine Werte und Ziele behalten ihre Zahlen.',
+    'Eine neue Einheit rechnet nichts Vorhandenes um. Bisherige Werte und Ziele behalten ihre Zahlen.',
   decimals: 'Dezimalstellen',
   aggregation: {
     label: 'Mehrere Werte an einem Tag',

@@ -7,7 +7,7 @@ export const metricEditor = {
   optional: 'Optional',
   unitLocked: 'The unit cannot change while the metric is linked.',
   unitNotConverted:
-    'Changing the unit does not convert anything. Your values and targets keep their numbers.',
+    'Changing the unit does not convert anything you already have. Those values and targets keep their numbers.',
   decimals: 'Decimals',
   aggregation: {
     label: 'Several values in one day',
