@@ -13,7 +13,7 @@ import {
 } from '../controls';
 import type { SectionProps } from '../DevDevice';
 
-const MAIL_POLL_INTERVAL_MS = 2000;
+const MAIL_POLL_INTERVAL_MS = 1000;
 
 async function fetchLastSignInCode(backendUrl: string): Promise<string> {
   try {

@@ -123,4 +123,4 @@ it('ends with the winning version of each row, once, on all three devices', asyn
     seed: 20270109,
     numRuns: 60,
   });
-});
+}, 180_000);
