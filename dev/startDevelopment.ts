@@ -36,7 +36,7 @@ await runProcess(async () => {
     (error: Error) => error,
   );
 
-  console.log('Building the preview. The first build takes about a minute.');
+  console.log('Building the preview. The first build can take a few minutes.');
   // A build error must not stop the servers: the next page load builds the corrected code.
   await fetchBundle(preview.url, { isDev: true }).catch((error: Error) =>
     console.error(error.message),

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { stripVTControlCharacters } from 'node:util';
+import axios from 'axios';
 import { loadConfig, runBuild } from 'metro';
 
 export const BUNDLE_PATH = '/dev/preview/index.bundle';
@@ -26,14 +27,17 @@ export async function fetchBundle(
   previewUrl: string,
   { isDev }: { isDev: boolean },
 ): Promise<string> {
-  const response = await fetch(
-    new URL(`${BUNDLE_PATH}?platform=web&dev=${isDev}`, previewUrl),
-  );
-  if (!response.ok) {
-    const { message } = (await response.json()) as { message: string };
-    throw new Error(
-      `The preview does not build: ${stripVTControlCharacters(message)}`,
-    );
+  // Not `fetch`, whose five-minute timeout can be too short for a first build.
+  const { status, data } = await axios.get<string>(BUNDLE_PATH, {
+    baseURL: previewUrl,
+    params: { platform: 'web', dev: isDev },
+    proxy: false,
+    responseType: 'text',
+    validateStatus: null,
+  });
+  if (status !== 200) {
+    const message = stripVTControlCharacters(JSON.parse(data).message);
+    throw new Error(`The preview does not build: ${message}`);
   }
-  return response.text();
+  return data;
 }
