@@ -26,25 +26,31 @@ test('a steps link survives a restart and imports at the launch', async ({
   await expect(device.getText('9,000')).toBeVisible();
 });
 
-test('the dev panel controls the health store, also across a reload', async ({
-  page,
-}) => {
-  const app = page.frameLocator('iframe');
-  await page.setViewportSize({ width: 1440, height: 900 });
-  await page.goto('/');
-  for (const name of ['Settings', 'Health import', 'Track Weight', 'Save']) {
-    await app.getByRole('button', { name }).last().click();
-  }
-  await page.getByRole('radio', { name: 'weight', exact: true }).last().click();
-  await page.getByRole('button', { name: 'Add health sample' }).click();
-  // The added sample is 73.5 kg, and a new metric in the US is in pounds.
-  await expect(
-    app.getByText('162.0').filter({ visible: true }).first(),
-  ).toBeVisible();
+test.describe('in a wide window', () => {
+  test.use({ viewport: { width: 1440, height: 900 } });
 
-  await page.getByRole('switch', { name: 'Deny health access' }).click();
-  await app.getByRole('button', { name: 'Allow access' }).last().waitFor();
-  await page.reload();
+  test('the dev panel controls the health store, also across a reload', async ({
+    page,
+  }) => {
+    const app = page.frameLocator('iframe');
+    await page.goto('/');
+    for (const name of ['Settings', 'Health import', 'Track Weight', 'Save']) {
+      await app.getByRole('button', { name }).last().click();
+    }
+    await page
+      .getByRole('radio', { name: 'weight', exact: true })
+      .last()
+      .click();
+    await page.getByRole('button', { name: 'Add health sample' }).click();
+    // The added sample is 73.5 kg, and a new metric in the US is in pounds.
+    await expect(
+      app.getByText('162.0').filter({ visible: true }).first(),
+    ).toBeVisible();
 
-  await expect(app.getByLabel('No access').first()).toBeVisible();
+    await page.getByRole('switch', { name: 'Deny health access' }).click();
+    await app.getByRole('button', { name: 'Allow access' }).last().waitFor();
+    await page.reload();
+
+    await expect(app.getByLabel('No access').first()).toBeVisible();
+  });
 });
