@@ -26,5 +26,28 @@ test('a weekly reminder survives a restart, and its notification opens the metri
   await expect(
     device.page.getByRole('heading', { name: 'Weight', exact: true }),
   ).toBeVisible();
-  await expect(device.getText(/^Next: Mon, Jan 11 at 7:30\sAM$/)).toBeVisible();
+  await expect(
+    device.getButton(/Next: Mon, Jan 11 at 7:30\sAM$/),
+  ).toBeVisible();
+});
+
+test('the dev panel denies the permission and fires a reminder', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Load sample data' }).click();
+  const app = page.frameLocator('iframe');
+  for (const name of [/^Fitness/, /^Weight,/, /^Add reminder$/, /^Save$/]) {
+    await app.getByRole('button', { name }).first().click();
+  }
+  const denySwitch = page.getByRole('switch', { name: 'Deny notifications' });
+
+  await denySwitch.click();
+  await expect(app.getByText(/^Notifications are turned off/)).toBeVisible();
+
+  await denySwitch.click();
+  await app.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Fire next reminder' }).click();
+  await expect(app.getByText('Every day')).toBeVisible();
 });

@@ -101,7 +101,7 @@ it('translates the notification when the language changes', async () => {
   await flushPromises();
 
   expect(platform.notifications.listTriggers()).toMatchObject([
-    { body: 'Wie sieht es aus? Trag deinen neuesten Wert ein.' },
+    { body: 'Wie sieht es aus? Trage deinen neuesten Wert ein.' },
   ]);
 });
 
