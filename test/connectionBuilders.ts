@@ -5,7 +5,7 @@ import type {
   Provider,
 } from '@rangeline/core';
 import { v4 as uuidv4 } from 'uuid';
-import { buildMetric, NOW } from './builders';
+import { buildMetric, METRIC_ID, NOW } from './builders';
 
 const CONNECTION_ID = '00000000-0000-4000-8000-00000000c001';
 
@@ -32,6 +32,7 @@ export const IMPORTING = {
   currentRun: { state: 'running', since: NOW },
   importProgress: {
     fraction: 0.78,
+    fractionsByMetricId: { [METRIC_ID]: 0.78 },
     oldestDate: '2026-03-30',
     entryCount: 1240,
   },

@@ -104,6 +104,12 @@ test('notices on metrics', async ({ openDevice, saveScreenshot, backend }) => {
   await device.openLink(`metrics/${SAMPLE_IDS.weight}`);
   await saveScreenshot(device, 'notice-detail');
 
-  await serveConnections(device, { 'demo-scale': IMPORTING });
+  const importProgress = {
+    ...IMPORTING.importProgress,
+    fractionsByMetricId: { [SAMPLE_IDS.weight]: 0.78 },
+  };
+  await serveConnections(device, {
+    'demo-scale': { ...IMPORTING, importProgress },
+  });
   await saveScreenshot(device, 'notice-importing');
 });

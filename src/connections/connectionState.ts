@@ -55,7 +55,9 @@ function getRunState(
     return null;
   }
   const isLongRun = getAgeMs(currentRun.since, context) > SLOW_RUN_MS;
-  if (isLongRun && !importProgress?.oldestDate) {
+  const isAdvancing =
+    currentRun.state === 'running' && Boolean(importProgress?.oldestDate);
+  if (isLongRun && !isAdvancing) {
     return 'slow';
   }
   if (importProgress) {

@@ -11,6 +11,9 @@ import {
 import type { ApiClient } from '../api/ApiClient';
 import { getErrorCode } from '../api/ApiError';
 
+// The server waits up to 15 seconds for each of its two requests to the service.
+const COMPLETION_TIMEOUT_MS = 40_000;
+
 export async function fetchProviders(api: ApiClient): Promise<Provider[]> {
   const { providers } = await api.requestJson(
     { method: 'GET', url: '/connections' },
@@ -50,6 +53,7 @@ export function sendCallbackUrl(
       method: 'POST',
       url: `/connections/${providerId}/complete`,
       data: { callbackUrl },
+      timeout: COMPLETION_TIMEOUT_MS,
     },
     connectionSchema,
   );

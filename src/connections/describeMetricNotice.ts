@@ -52,34 +52,54 @@ function describeLinkProblem(
   };
 }
 
-function describeProviderNotice(
+function describeProblemNotice(
   provider: Provider,
   context: ConnectionContext,
   formatter: Formatter,
 ): MetricNotice | null {
-  const { t } = formatter;
-  const { name, connection } = provider;
+  const { connection } = provider;
   const state = getConnectionState(connection, context);
-  const badge = {
-    ...STATE_STYLES[state],
-    label: t(`connections.states.${state}.badge`),
-  };
-  if (state === 'importing') {
-    return {
-      ...badge,
-      message: t('connections.metricNotices.importing', { name }),
-      progressFraction: connection?.importProgress?.fraction,
-      repair: null,
-    };
-  }
-
   const problem = describeProblem(provider, context, formatter);
   const concernsAnotherMetric =
     state === 'error' && connection?.errorCode === 'incompatible_unit';
   if (!problem || concernsAnotherMetric) {
     return null;
   }
-  return { ...badge, ...problem, repair: problem.repair ?? 'showConnection' };
+  return {
+    ...STATE_STYLES[state],
+    label: formatter.t(`connections.states.${state}.badge`),
+    message: problem.message,
+    repair: problem.repair ?? 'showConnection',
+  };
+}
+
+function describeProviderNotice(
+  metricId: string,
+  provider: Provider,
+  context: ConnectionContext,
+  formatter: Formatter,
+): MetricNotice | null {
+  const { t } = formatter;
+  const { name, connection } = provider;
+  if (!connection || getConnectionState(connection, context) !== 'importing') {
+    return describeProblemNotice(provider, context, formatter);
+  }
+
+  const progressFraction =
+    connection.importProgress?.fractionsByMetricId[metricId];
+  if (progressFraction === undefined) {
+    // Another metric's import must not hide that this one's last sync failed or is old.
+    const idleConnection = { ...connection, currentRun: null };
+    const idleProvider = { ...provider, connection: idleConnection };
+    return describeProblemNotice(idleProvider, context, formatter);
+  }
+  return {
+    ...STATE_STYLES.importing,
+    label: t('connections.states.importing.badge'),
+    message: t('connections.metricNotices.importing', { name }),
+    progressFraction,
+    repair: null,
+  };
 }
 
 /** Returns null for a metric that is not linked to a service, or whose values are current. */
@@ -116,5 +136,5 @@ export function describeMetricNotice(
   if (provider.connection?.deniedStreamKeys.includes(stream.key)) {
     return describeLinkProblem('denied', formatter, provider.name);
   }
-  return describeProviderNotice(provider, context, formatter);
+  return describeProviderNotice(metric.id, provider, context, formatter);
 }

@@ -47,8 +47,12 @@ const connectionErrorCodeSchema = z.enum([
   'rate_limited',
 ]);
 
+const fractionSchema = z.number().min(0).max(1);
+
 const importProgressSchema = z.object({
-  fraction: z.number().min(0).max(1),
+  fraction: fractionSchema,
+  /** Has only the metrics whose history is incomplete. */
+  fractionsByMetricId: z.record(z.string(), fractionSchema),
   /** The day that the import has reached; null before its first window is complete. */
   oldestDate: localDateSchema.nullable(),
   entryCount: z.int(),

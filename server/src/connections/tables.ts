@@ -49,7 +49,11 @@ export interface ImportCheckpoint {
   oldestDate: LocalDate;
   syncedDate: LocalDate;
   /** The next page of the window that ends at `oldestDate`. */
-  pageToken: string | null;
+  historyPageToken: string | null;
+  /** The next page of the first recent window. */
+  recentPageToken: string | null;
+  /** Whether this run, or the rate-limited run that it continues, has imported every recent window. */
+  isRecentComplete: boolean;
   /** The number of entries added so far, for the progress display. */
   entryCount: number;
 }

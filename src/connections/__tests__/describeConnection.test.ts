@@ -34,6 +34,12 @@ it.each([
   ['a queued run', 'syncing', QUEUED, {}],
   ['a run with incomplete history', 'importing', IMPORTING, {}],
   ['a long import that advances', 'importing', { ...IMPORTING, ...SLOW }, {}],
+  [
+    'an import that has been queued for a minute',
+    'slow',
+    { ...IMPORTING, currentRun: { ...SLOW.currentRun, state: 'queued' } },
+    {},
+  ],
   ['a run that began a minute ago', 'slow', SLOW, {}],
   [
     'a run last seen before going offline',
@@ -58,7 +64,7 @@ it.each([
 
 it.each([
   ['Body weight, Body fat, Steps', null, {}],
-  ['Synced 4 min ago · 2 metrics', {}, {}],
+  ['Synced 4 min ago · 2\u00A0metrics', {}, {}],
   ['Choose what to track', {}, { linkedMetricCount: 0 }],
   ['Back to March 2026 · 1,240\u00A0values', IMPORTING, {}],
   ['Synced 4 min ago', SLOW, {}],

@@ -1,4 +1,4 @@
-import { NOW } from '../../../test/builders';
+import { METRIC_ID, NOW } from '../../../test/builders';
 import {
   buildLinkedMetric,
   buildProvider,
@@ -48,6 +48,10 @@ it.each([
 it.each([
   ['its connection is active', {}],
   ['it is manual', { metric: { source: 'manual' }, isSignedIn: false }],
+  [
+    'another metric is importing',
+    { metric: { id: 'other' }, connection: IMPORTING },
+  ],
   ['the list is still loading', { providers: null }],
   [
     'another stream is not shared',
@@ -61,9 +65,28 @@ it.each([
   expect(describeNotice(scenario)).toBeNull();
 });
 
-it('reports the progress of a running import', () => {
-  expect(describeNotice({ connection: IMPORTING })).toMatchObject({
-    message: 'Importing history from Demo Scale',
-    progressFraction: 0.78,
+it("reports the metric's own progress, not the connection's", () => {
+  const importProgress = {
+    ...IMPORTING.importProgress,
+    fraction: 0.5,
+    fractionsByMetricId: { [METRIC_ID]: 0.25, other: 0.75 },
+  };
+
+  const notice = describeNotice({
+    connection: { ...IMPORTING, importProgress },
   });
+
+  expect(notice).toMatchObject({
+    message: 'Importing history from Demo Scale',
+    progressFraction: 0.25,
+  });
+});
+
+it('keeps marking a failed sync while another metric is importing', () => {
+  const notice = describeNotice({
+    metric: { id: 'other' },
+    connection: { ...UNAVAILABLE, ...IMPORTING },
+  });
+
+  expect(notice?.label).toBe('Problem');
 });

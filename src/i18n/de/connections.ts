@@ -42,8 +42,8 @@ export const connections: Translations['connections'] = {
   },
   synced: 'Abgerufen {{time}}',
   neverSynced: 'Noch nicht abgerufen',
-  metricCount_one: '{{count}} Kennzahl',
-  metricCount_other: '{{count}} Kennzahlen',
+  metricCount_one: '{{count}}\u00A0Kennzahl',
+  metricCount_other: '{{count}}\u00A0Kennzahlen',
   nothingTracked: {
     headline: 'Verbunden',
     hint: 'Wähle, was du erfassen möchtest',

@@ -40,8 +40,8 @@ export const connections = {
   },
   synced: 'Synced {{time}}',
   neverSynced: 'Not synced yet',
-  metricCount_one: '{{count}} metric',
-  metricCount_other: '{{count}} metrics',
+  metricCount_one: '{{count}}\u00A0metric',
+  metricCount_other: '{{count}}\u00A0metrics',
   nothingTracked: { headline: 'Connected', hint: 'Choose what to track' },
   progress: {
     label: 'Import progress',

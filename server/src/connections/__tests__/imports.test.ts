@@ -109,6 +109,20 @@ it('reports the progress of a running first import', async ({
   ]);
 });
 
+it('reports progress only for the metric whose history is incomplete', async ({
+  client,
+}) => {
+  await client.linkMetric();
+  await client.runJob();
+
+  const { id } = await client.linkMetric({
+    sourceRef: 'demo-scale:muscle-mass',
+  });
+
+  const { importProgress } = await client.getConnection();
+  expect(importProgress?.fractionsByMetricId).toEqual({ [id]: 0 });
+});
+
 it('alternates with a metric that is linked during a first import', async ({
   client,
   provider,

@@ -40,13 +40,14 @@ export async function deleteUnlinkedCheckpoints(
     .execute();
 }
 
-export async function clearPageTokens(
+export async function updateCheckpoints(
   database: Database,
   connectionId: string,
+  update: Partial<ImportCheckpoint>,
 ): Promise<void> {
   await database
     .updateTable('importCheckpoints')
-    .set({ pageToken: null })
+    .set(update)
     .where('connectionId', '=', connectionId)
     .execute();
 }

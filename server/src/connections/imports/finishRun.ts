@@ -12,7 +12,7 @@ import {
   type ConnectionRow,
   type ConnectionUpdate,
 } from '../tables';
-import { clearPageTokens } from './checkpoints';
+import { updateCheckpoints } from './checkpoints';
 import type { ImportRun } from './ImportRun';
 import { recordRun } from './runHistory';
 
@@ -66,7 +66,9 @@ export async function finishFailedRun(
   // A page token can itself cause a failure. After a rate limit it stays, or a
   // window with more pages than the limit allows would never complete.
   if (code !== 'rate_limited') {
-    await clearPageTokens(database, run.connection.id);
+    await updateCheckpoints(database, run.connection.id, {
+      historyPageToken: null,
+    });
   }
   await saveOutcome(dependencies, run, {
     status: isRevoked ? 'revoked' : 'error',

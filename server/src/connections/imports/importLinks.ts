@@ -1,10 +1,15 @@
 import { getCompatibleUnits, type ConnectionErrorCode } from '@rangeline/core';
 import type { ServerDependencies } from '../../dependencies';
 import { ConnectionError } from '../ConnectionError';
+import { renewLease } from '../scheduling/lease';
 import { sendWithAccessToken } from '../tokens/accessToken';
 import { deleteUnlinkedCheckpoints } from './checkpoints';
 import type { ImportRun } from './ImportRun';
-import { importHistoryWindow, importRecentWindows } from './importWindows';
+import {
+  importHistoryWindow,
+  importRecentWindows,
+  prepareRecentWindows,
+} from './importWindows';
 import { listLinks, type MetricLink } from './links';
 import { hasPendingHistory } from './windows';
 
@@ -25,6 +30,7 @@ function assertCompatibleUnit({ stream, checkpoint }: MetricLink): void {
 }
 
 async function captureLinkError(
+  { database, clock }: ServerDependencies,
   run: ImportRun,
   link: MetricLink,
   importLink: () => Promise<void>,
@@ -39,6 +45,8 @@ async function captureLinkError(
       throw error;
     }
     run.errorsByMetricId.set(link.checkpoint.metricId, error);
+    // No commit has renewed the lease, and the next link can take as long to fail.
+    await renewLease(database, run.lease, clock.getCurrentTime());
   }
 }
 
@@ -59,7 +67,7 @@ async function importHistory(
         !run.errorsByMetricId.has(checkpoint.metricId),
     );
     for (const link of pendingLinks) {
-      await captureLinkError(run, link, () =>
+      await captureLinkError(dependencies, run, link, () =>
         importHistoryWindow(dependencies, run, link),
       );
     }
@@ -71,6 +79,7 @@ export async function importLinks(
   dependencies: ServerDependencies,
   run: ImportRun,
 ): Promise<void> {
+  await prepareRecentWindows(dependencies, run);
   const links = await listLinks(dependencies, run);
   await deleteUnlinkedCheckpoints(
     dependencies.database,
@@ -83,8 +92,11 @@ export async function importLinks(
       run.provider.fetchAccountId(accessToken),
     );
   }
-  for (const link of links.filter(({ isNew }) => !isNew)) {
-    await captureLinkError(run, link, () =>
+  const outdatedLinks = links.filter(
+    ({ isNew, checkpoint }) => !isNew && !checkpoint.isRecentComplete,
+  );
+  for (const link of outdatedLinks) {
+    await captureLinkError(dependencies, run, link, () =>
       importRecentWindows(dependencies, run, link),
     );
   }

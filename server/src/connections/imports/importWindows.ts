@@ -1,10 +1,12 @@
-import { formatUtcDate } from '@rangeline/core';
+import { formatUtcDate, type LocalDate } from '@rangeline/core';
 import type { ServerDependencies } from '../../dependencies';
 import type { SamplePageRequest } from '../providers/ProviderAdapter';
+import { updateCheckpoints } from './checkpoints';
 import { commitPage } from './commitPage';
 import { fetchPages } from './fetchPages';
 import type { ImportRun } from './ImportRun';
 import type { MetricLink } from './links';
+import { listRuns } from './runHistory';
 import {
   getHistoryWindow,
   getSyncedDate,
@@ -25,18 +27,52 @@ function buildPageRequest(
   };
 }
 
+function getRunDate({ startedAt }: Pick<ImportRun, 'startedAt'>): LocalDate {
+  return formatUtcDate(Date.parse(startedAt));
+}
+
+/**
+ * Each run fetches the recent windows anew, except after a rate limit: a connection that
+ * needs more requests than the limit allows would repeat its first ones forever.
+ */
+export async function prepareRecentWindows(
+  { database }: ServerDependencies,
+  run: ImportRun,
+): Promise<void> {
+  const previousRun = (await listRuns(database, run.connection.id)).at(0);
+  // The windows, and therefore their page tokens, change with the date.
+  const isContinuation =
+    previousRun?.errorCode === 'rate_limited' &&
+    getRunDate(previousRun) === getRunDate(run);
+  if (!isContinuation) {
+    await updateCheckpoints(database, run.connection.id, {
+      recentPageToken: null,
+      isRecentComplete: false,
+    });
+  }
+}
+
 export async function importRecentWindows(
   dependencies: ServerDependencies,
   run: ImportRun,
   link: MetricLink,
 ): Promise<void> {
-  const currentUtcDate = formatUtcDate(Date.parse(run.startedAt));
-  for (const window of listRecentWindows(link.checkpoint, currentUtcDate)) {
-    const request = buildPageRequest(link, window, null);
+  const runDate = getRunDate(run);
+  const windows = listRecentWindows(link.checkpoint, runDate);
+  for (const window of windows) {
+    const request = buildPageRequest(
+      link,
+      window,
+      link.checkpoint.recentPageToken,
+    );
     for await (const page of fetchPages(dependencies, run, request)) {
       const checkpointUpdate = page.nextPageToken
-        ? {}
-        : { syncedDate: getSyncedDate(window, currentUtcDate) };
+        ? { recentPageToken: page.nextPageToken }
+        : {
+            recentPageToken: null,
+            isRecentComplete: window === windows.at(-1),
+            syncedDate: getSyncedDate(window, runDate),
+          };
       await commitPage(dependencies, run, { link, page, checkpointUpdate });
     }
   }
@@ -48,11 +84,15 @@ export async function importHistoryWindow(
   link: MetricLink,
 ): Promise<void> {
   const window = getHistoryWindow(link.checkpoint);
-  const request = buildPageRequest(link, window, link.checkpoint.pageToken);
+  const request = buildPageRequest(
+    link,
+    window,
+    link.checkpoint.historyPageToken,
+  );
   for await (const page of fetchPages(dependencies, run, request)) {
     const checkpointUpdate = page.nextPageToken
-      ? { pageToken: page.nextPageToken }
-      : { pageToken: null, oldestDate: window.startDate };
+      ? { historyPageToken: page.nextPageToken }
+      : { historyPageToken: null, oldestDate: window.startDate };
     await commitPage(dependencies, run, { link, page, checkpointUpdate });
   }
 }

@@ -76,7 +76,9 @@ function createCheckpoint(
       importStartDate ?? shiftDate(currentUtcDate, -FIRST_IMPORT_DAYS),
     oldestDate: getFetchEndDate(currentUtcDate),
     syncedDate: currentUtcDate,
-    pageToken: null,
+    historyPageToken: null,
+    recentPageToken: null,
+    isRecentComplete: false,
     entryCount: 0,
   };
 }

@@ -99,6 +99,12 @@ export function calculateImportProgress(
     .map(({ oldestDate }) => oldestDate);
   return {
     fraction: calculateAverage(pendingCheckpoints.map(calculateFraction)),
+    fractionsByMetricId: Object.fromEntries(
+      pendingCheckpoints.map(checkpoint => [
+        checkpoint.metricId,
+        calculateFraction(checkpoint),
+      ]),
+    ),
     oldestDate: reachedDates.sort().at(0) ?? null,
     entryCount: calculateSum(
       pendingCheckpoints.map(({ entryCount }) => entryCount),

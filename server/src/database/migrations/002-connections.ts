@@ -40,7 +40,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       import_start_date date not null,
       oldest_date date not null,
       synced_date date not null,
-      page_token text,
+      history_page_token text,
+      recent_page_token text,
+      is_recent_complete boolean not null,
       entry_count integer not null,
       primary key (connection_id, metric_id)
     );

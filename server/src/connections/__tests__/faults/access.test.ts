@@ -117,3 +117,23 @@ it('imports the other streams when the provider refuses one', async ({
     errorCode: 'access_refused',
   });
 });
+
+it('keeps its lease while the provider is slow to refuse each metric', async ({
+  client,
+  provider,
+  server,
+}) => {
+  for (let index = 0; index < 5; index++) {
+    await client.linkMetric();
+  }
+  let lastRunState;
+  provider.injectFault('samples', async reply => {
+    server.clock.advanceBy(14_000);
+    lastRunState = (await client.getConnection()).currentRun?.state;
+    return reply.code(403).send();
+  });
+
+  await client.runJob();
+
+  expect(lastRunState).toBe('running');
+});

@@ -1,4 +1,4 @@
-import { buildSample, it } from '../support';
+import { buildSample, it, MINUTE_MS } from '../support';
 
 function buildDailyTotal(value: number) {
   return buildSample({ externalId: 'total', recordedAt: '2026-06-15', value });
@@ -26,8 +26,11 @@ it('fault 20: corrects a daily total that grows from 3,000 to 9,000', async ({
 it('fault 20: writes no row for an identical repeat', async ({
   client,
   provider,
+  server,
 }) => {
   const { body: firstPull } = await client.user.get('/sync/pull');
+  // At an unchanged time, a rewritten entry would lose the conflict and stay unnoticed.
+  server.clock.advanceBy(MINUTE_MS);
 
   await client.runSync();
 

@@ -48,6 +48,25 @@ it('fault 15: resumes after a 500 and becomes active again', async ({
   });
 });
 
+it('fault 15: continues the history at the window that failed', async ({
+  client,
+  provider,
+}) => {
+  provider.injectFault('samples', respondWithStatus(500), {
+    skipCount: 2,
+    requestCount: 1,
+  });
+  await client.runJob();
+  provider.clearRequests();
+
+  await client.runSync();
+
+  expect(provider.listRequests('samples')).toMatchObject([
+    { startTime: '2026-06-08T00:00:00.000Z' },
+    { startTime: '2026-03-31T00:00:00.000Z' },
+  ]);
+});
+
 it('fault 15: resumes the import of a killed worker once its lease expires', async ({
   client,
   server,

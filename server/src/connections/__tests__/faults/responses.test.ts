@@ -4,55 +4,9 @@ import {
   it,
   MINUTE_MS,
   respondWithHtml,
-  respondWithRateLimit,
   respondWithStatus,
   stallResponse,
 } from '../support';
-
-describe.each([
-  { retryAfter: '600', blockedAt: '12:09:59', allowedAt: '12:10:00' },
-  {
-    retryAfter: 'Mon, 15 Jun 2026 12:30:00 GMT',
-    blockedAt: '12:29:59',
-    allowedAt: '12:30:00',
-  },
-  { retryAfter: undefined, blockedAt: '12:00:50', allowedAt: '12:01:00' },
-])(
-  'fault 12: a 429 at 12:00 with Retry-After $retryAfter',
-  ({ retryAfter, blockedAt, allowedAt }) => {
-    it(`blocks "Sync now" at ${blockedAt}`, async ({
-      client,
-      provider,
-      server,
-    }) => {
-      provider.injectFault('samples', respondWithRateLimit(retryAfter));
-      await client.linkMetric();
-      await client.runJob();
-      server.clock.setTime(`2026-06-15T${blockedAt}Z`);
-
-      await client.runSync();
-
-      expect(provider.listRequests('samples')).toHaveLength(1);
-      expect(await client.getConnection()).toMatchObject({
-        errorCode: 'rate_limited',
-        currentRun: null,
-      });
-    });
-
-    it(`is retried at ${allowedAt}`, async ({ client, provider, server }) => {
-      provider.injectFault('samples', respondWithRateLimit(retryAfter), {
-        requestCount: 1,
-      });
-      await client.linkMetric();
-      await client.runJob();
-      server.clock.setTime(`2026-06-15T${allowedAt}Z`);
-
-      await client.runJob();
-
-      expect(await client.getConnection()).toMatchObject({ status: 'active' });
-    });
-  },
-);
 
 it('fault 13: times out on a stalled response, backs off and keeps lastSyncAt', async ({
   client,
