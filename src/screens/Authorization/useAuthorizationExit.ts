@@ -19,13 +19,20 @@ export function useAuthorizationExit(
 
   const exitScreen = useEffectEvent(() => {
     haptics.playFeedback('success');
-    const previousRoute = navigation.getState()?.routes.at(-2);
-    if (hasLinkedMetrics || previousRoute?.name === 'Connection') {
-      showToast({ message: t('authorization.connected', { name }) });
-      navigation.goBack();
-    } else {
+    const routes = navigation.getState()?.routes ?? [];
+    const previousName = routes.at(-2)?.name;
+    // The editor's "Connect a service" opens the list, and its unsaved form still needs a source.
+    const isAboveEditor = routes.some(route => route.name === 'MetricEditor');
+    if (!isAboveEditor && !hasLinkedMetrics && previousName !== 'Connection') {
       navigation.dispatch(StackActions.replace('Connection', { providerId }));
+      return;
     }
+    showToast({ message: t('authorization.connected', { name }) });
+    navigation.dispatch(
+      isAboveEditor
+        ? StackActions.popTo('MetricEditor', {}, { merge: true })
+        : StackActions.pop(),
+    );
   });
 
   useEffect(() => {

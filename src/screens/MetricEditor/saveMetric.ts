@@ -51,10 +51,11 @@ export function saveMetric(
   // These fields are only valid together.
   const { source, sourceRef, unit } = fields;
   const link = { source, sourceRef, unit, importStartDate };
+  const isLinkChanged = editor.isNewLink || 'sourceRef' in changes;
   if (Object.keys(changes).length > 0) {
     tracker.updateMetric(
       trackedMetric.metric.id,
-      'sourceRef' in changes ? { ...changes, ...link } : changes,
+      isLinkChanged ? { ...changes, ...link } : changes,
     );
   }
   return trackedMetric.metric.id;

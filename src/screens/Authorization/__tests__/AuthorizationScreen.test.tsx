@@ -1,11 +1,20 @@
 import { act, screen } from '@testing-library/react-native';
 import { FakeHttpError } from '../../../../dev/fakes/server/FakeHttpError';
 import {
+  buildDashboard,
+  buildMetric,
+  METRIC_ID,
+} from '../../../../test/builders';
+import {
   createConnectionsFixture,
   REDIRECT_URI,
 } from '../../../../test/createConnectionsFixture';
 import { getWebViewProps } from '../../../../test/fakeViews';
-import { pressButton } from '../../../../test/interactions';
+import {
+  fillField,
+  pressButton,
+  selectOption,
+} from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
 
 const CALLBACK_URL = `${REDIRECT_URI}?code=123&state=abc`;
@@ -49,6 +58,24 @@ it('leads to the choice of what to track after access is allowed', async () => {
   expect(
     await screen.findByRole('button', { name: 'Track Body weight' }),
   ).toBeOnTheScreen();
+});
+
+it('returns to the unsaved metric whose editor asked for a service', async () => {
+  const { platform } = await createConnectionsFixture(null);
+  await renderApp({
+    platform,
+    rows: { dashboards: [buildDashboard()], metrics: [buildMetric()] },
+    path: `metric-editor?metricId=${METRIC_ID}`,
+  });
+  await fillField('Name', 'Mass');
+  await selectOption('A service');
+  await pressButton(/Connect a service/);
+  await pressButton('Connect Demo Scale');
+
+  await navigateWebView(CALLBACK_URL);
+
+  expect(await screen.findByText('Choose what to import')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mass');
 });
 
 it('sends only the callback URL, and only once', async () => {

@@ -187,6 +187,9 @@ describe('in the editor', () => {
     await selectOption('kg');
     await pressButton('Save');
 
-    expect(getMetric().unit).toBe('kg');
+    expect(getMetric()).toMatchObject({
+      unit: 'kg',
+      importStartDate: '2026-01-09',
+    });
   });
 });
