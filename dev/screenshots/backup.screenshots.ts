@@ -134,6 +134,8 @@ test('delete as a subscriber', async ({
   const device = await openDevice({ path: 'delete-all' });
   await signInSubscriber(device, backend);
   await saveScreenshot(device, 'delete-subscriber');
+  await device.pressButton(t('deletion.action'));
+  await saveScreenshot(device, 'delete-unconfirmed');
 
   await device.toggleSwitch(t('deletion.account'));
   await device.fillField(/DELETE/, 'DELETE');

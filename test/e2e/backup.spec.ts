@@ -1,3 +1,4 @@
+import { signInSubscriber } from './accountActions';
 import { downloadExport, pickFile } from './backupActions';
 import { expect, test } from './harness';
 
@@ -27,4 +28,19 @@ test('a backup restores identical data after delete all', async ({
   await device.openLink('export');
   const secondBackup = await downloadExport(device, 'Export backup');
   expect(parseRows(secondBackup.text)).toEqual(parseRows(backup.text));
+});
+
+test('delete all leaves nothing to download at the next sign-in', async ({
+  openDevice,
+  backend,
+}) => {
+  const device = await openDevice({ dataSet: 'sample', path: 'delete-all' });
+  const { email } = await signInSubscriber(device, backend);
+
+  await device.fillField('Type DELETE to confirm', 'DELETE');
+  await device.pressButton('Delete everything');
+  await device.getText('All your data was deleted').waitFor();
+  await signInSubscriber(device, backend, email);
+
+  await expect(device.getButton('Create your first dashboard')).toBeVisible();
 });

@@ -107,6 +107,7 @@ export const backup: Translations['backup'] = {
       message:
         'Du hast bereits alles aus diesem Backup. Nichts wurde geändert.',
     },
+    countsTitle: 'Werte, Kennzahlen und Weiteres',
     openDashboards: 'Zu den Dashboards',
   },
   errors: {
@@ -150,12 +151,12 @@ export const backup: Translations['backup'] = {
         'Ein Teil ist nicht lesbar. Falls du die Datei bearbeitet hast, nimm das Original. Nichts wurde geändert.',
     },
     newerVersion: {
-      title: 'Dieses Backup braucht eine neuere App',
+      title: 'Dafür ist ein Update nötig',
       message:
-        'Es stammt aus einer neueren Version von Rangeline. Aktualisiere die App und versuche es erneut. Nichts wurde geändert.',
+        'Das Backup stammt aus einer neueren Version von Rangeline. Aktualisiere die App und versuche es erneut. Nichts wurde geändert.',
     },
     invalidField: {
-      title: 'Dieses Backup enthält ungültige Daten',
+      title: 'Ungültige Daten im Backup',
       message:
         'Der Fehler liegt bei „{{fieldPath}}“. Falls du die Datei bearbeitet hast, nimm das Original. Nichts wurde geändert.',
     },

@@ -22,7 +22,7 @@ export const deletion: Translations['deletion'] = {
   signedOutNotice:
     'Du bist abgemeldet, daher bleiben die Daten von {{email}} erhalten. Melde dich an, um auch sie zu löschen.',
   confirmationLabel: 'Gib zur Bestätigung {{word}} ein',
-  confirmationHint: 'Schreibe das ganze Wort in Großbuchstaben.',
+  confirmationError: 'Gib zuerst {{word}} ein, in Großbuchstaben.',
   action: 'Alles löschen',
   accountAction: 'Konto und Daten löschen',
   success: 'Alle deine Daten wurden gelöscht',

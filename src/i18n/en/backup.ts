@@ -104,6 +104,7 @@ export const backup = {
       title: 'Already up to date',
       message: 'You have everything in this backup, so nothing was changed.',
     },
+    countsTitle: 'Values, metrics and other items',
     openDashboards: 'Go to dashboards',
   },
   errors: {

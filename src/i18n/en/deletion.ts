@@ -20,7 +20,7 @@ export const deletion = {
   signedOutNotice:
     'You are signed out, so the data in {{email}} stays. Sign in to delete it too.',
   confirmationLabel: 'Type {{word}} to confirm',
-  confirmationHint: 'Type the whole word in capital letters.',
+  confirmationError: 'First type {{word}}, in capital letters.',
   action: 'Delete everything',
   accountAction: 'Delete account and data',
   success: 'All your data was deleted',

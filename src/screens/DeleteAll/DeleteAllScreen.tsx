@@ -1,12 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { z } from 'zod';
 import { useAccountState } from '../../account/hooks';
 import type { DeletionScope } from '../../backup/deleteAllData';
 import { FooterError } from '../../components/backup';
-import { TextField } from '../../components/form';
+import { TextField, useZodForm } from '../../components/form';
 import { ScreenHeader, ScrollScreen } from '../../components/layout';
 import { Button, Card } from '../../components/ui';
 import { SignedOutNotice, SubscriptionNotice } from './DeletionNotices';
@@ -24,9 +24,19 @@ export function DeleteAllScreen({ route }: DeleteAllScreenProps): ReactElement {
   const { t } = useTranslation();
   const { account } = useAccountState();
   const { isDeleting, failure, runDeletion } = useDeletion();
-  const { control } = useForm({ defaultValues: { confirmation: '' } });
-  const confirmation = useWatch({ control, name: 'confirmation' }).trim();
-  const isConfirmed = confirmation === CONFIRMATION_WORD;
+  const confirmationSchema = z
+    .string()
+    .trim()
+    .pipe(
+      z.literal(
+        CONFIRMATION_WORD,
+        t('deletion.confirmationError', { word: CONFIRMATION_WORD }),
+      ),
+    );
+  const { control, handleSubmit } = useZodForm(
+    z.object({ confirmation: confirmationSchema }),
+    { confirmation: '' },
+  );
   const [signedInScope, setSignedInScope] = useState<DeletionScope>(
     route.params?.scope === 'account' ? 'account' : 'accountData',
   );
@@ -56,9 +66,8 @@ export function DeleteAllScreen({ route }: DeleteAllScreenProps): ReactElement {
                 ? 'deletion.accountAction'
                 : 'deletion.action',
             )}
-            isDisabled={!isConfirmed}
             isLoading={isDeleting}
-            onPress={submitDeletion}
+            onPress={handleSubmit(submitDeletion)}
           />
         </>
       }
@@ -72,11 +81,6 @@ export function DeleteAllScreen({ route }: DeleteAllScreenProps): ReactElement {
           control={control}
           name="confirmation"
           label={t('deletion.confirmationLabel', { word: CONFIRMATION_WORD })}
-          hint={
-            confirmation && !isConfirmed
-              ? t('deletion.confirmationHint')
-              : undefined
-          }
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}

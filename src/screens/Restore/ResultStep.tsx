@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MergeCounts } from '../../backup/mergeBackup';
 import { CountGrid } from '../../components/backup';
-import { Button, Card, StateMessage } from '../../components/ui';
+import { Button, Card, StateMessage, Text } from '../../components/ui';
 import { RestoreStep } from './RestoreStep';
 
 export function ResultStep({ counts }: { counts: MergeCounts }): ReactElement {
@@ -27,6 +27,9 @@ export function ResultStep({ counts }: { counts: MergeCounts }): ReactElement {
       />
       {hasChanges && (
         <Card>
+          <Text variant="label" color="textMuted">
+            {t('backup.restore.countsTitle')}
+          </Text>
           <CountGrid
             names={['inserted', 'undeleted', 'updated', 'unchanged']}
             counts={counts}

@@ -5,7 +5,9 @@ import {
   buildMetric,
   buildReminder,
 } from '../../../../test/builders';
+import { launchServices } from '../../../../test/createBackupFixture';
 import { createSubscriberPlatform } from '../../../../test/createSubscriberPlatform';
+import { listVisibleValues } from '../../../../test/createTrackerFixture';
 import {
   fillField,
   pressButton,
@@ -16,7 +18,7 @@ import { renderApp } from '../../../../test/renderApp';
 const ROWS = {
   dashboards: [buildDashboard()],
   metrics: [buildMetric()],
-  entries: [buildEntry()],
+  entries: [buildEntry({ value: 74 })],
 };
 
 async function renderAsSubscriber(path = 'delete-all') {
@@ -39,15 +41,17 @@ async function completeDeletion(label?: string) {
 }
 
 it.each(['', 'DELET', 'delete'])(
-  'stays disabled after typing %j',
+  'deletes nothing after typing %j',
   async text => {
-    await renderApp({ path: 'delete-all' });
+    const { platform } = await renderApp({ rows: ROWS, path: 'delete-all' });
 
     await fillField('Type DELETE to confirm', text);
+    await pressButton('Delete everything');
 
     expect(
-      screen.getByRole('button', { name: 'Delete everything' }),
-    ).toBeDisabled();
+      await screen.findByText('First type DELETE, in capital letters.'),
+    ).toBeOnTheScreen();
+    expect(listVisibleValues(launchServices(platform))).toEqual([74]);
   },
 );
 
@@ -55,10 +59,11 @@ it('accepts the space that a keyboard adds after DELETE', async () => {
   await renderApp({ path: 'delete-all' });
 
   await fillField('Type DELETE to confirm', 'DELETE ');
+  await pressButton('Delete everything');
 
   expect(
-    screen.getByRole('button', { name: 'Delete everything' }),
-  ).toBeEnabled();
+    await screen.findByText('All your data was deleted'),
+  ).toBeOnTheScreen();
 });
 
 it('returns to the first launch', async () => {
