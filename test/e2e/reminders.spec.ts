@@ -31,23 +31,24 @@ test('a weekly reminder survives a restart, and its notification opens the metri
   ).toBeVisible();
 });
 
-test('the dev panel denies the permission and fires a reminder', async ({
-  page,
-}) => {
-  await page.setViewportSize({ width: 1440, height: 900 });
-  await page.goto('/');
-  await page.getByRole('button', { name: 'Load sample data' }).click();
-  const app = page.frameLocator('iframe');
-  for (const name of [/^Fitness/, /^Weight,/, /^Add reminder$/, /^Save$/]) {
-    await app.getByRole('button', { name }).first().click();
-  }
-  const denySwitch = page.getByRole('switch', { name: 'Deny notifications' });
+test.describe('the dev panel', () => {
+  test.use({ viewport: { width: 1440, height: 900 } });
 
-  await denySwitch.click();
-  await expect(app.getByText(/^Notifications are turned off/)).toBeVisible();
+  test('denies the permission and fires a reminder', async ({ page }) => {
+    await page.goto('/');
+    await page.getByRole('button', { name: 'Load sample data' }).click();
+    const app = page.frameLocator('iframe');
+    for (const name of [/^Fitness/, /^Weight,/, /^Add reminder$/, /^Save$/]) {
+      await app.getByRole('button', { name }).first().click();
+    }
+    const denySwitch = page.getByRole('switch', { name: 'Deny notifications' });
 
-  await denySwitch.click();
-  await app.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Fire next reminder' }).click();
-  await expect(app.getByText('Every day')).toBeVisible();
+    await denySwitch.click();
+    await expect(app.getByText(/^Notifications are turned off/)).toBeVisible();
+
+    await denySwitch.click();
+    await app.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Fire next reminder' }).click();
+    await expect(app.getByText('Every day')).toBeVisible();
+  });
 });
