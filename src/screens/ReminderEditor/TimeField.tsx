@@ -31,7 +31,7 @@ export function TimeField({ control }: ReminderFieldProps): ReactElement {
           <Text
             variant="display"
             numberOfLines={1}
-            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1}
             style={controlStyles.value}
           >
             {timeText}
