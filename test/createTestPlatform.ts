@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { createFakeAppearance } from '../dev/fakes/createFakeAppearance';
 import { createFakeBilling } from '../dev/fakes/createFakeBilling';
 import { createFakeClipboard } from '../dev/fakes/createFakeClipboard';
 import { createFakeClock } from '../dev/fakes/createFakeClock';
@@ -46,6 +47,7 @@ export function createTestPlatform({
     files: createFakeFiles(),
     clipboard: createFakeClipboard(),
     haptics: fakeHaptics,
+    appearance: createFakeAppearance(),
     // `renderApp` passes fake views.
     DateTimePicker: () => null,
     AuthorizationWebView: () => null,

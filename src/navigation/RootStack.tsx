@@ -14,7 +14,11 @@ import { SplitLayout } from './SplitLayout';
 
 export const RootStack = createNativeStackNavigator({
   initialRouteName: 'Home',
-  screenOptions: { headerShown: false },
+  screenOptions: ({ theme }) => ({
+    headerShown: false,
+    // React Native's `StatusBar` uses an API that has no effect from iOS 27.
+    statusBarStyle: theme.dark ? 'light' : 'dark',
+  }),
   layout: ({ state, children }) => (
     <SplitLayout focusedRoute={state.routes[state.index]}>
       {children}

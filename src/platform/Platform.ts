@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
+import type { SystemAppearance } from './appearance/SystemAppearance';
 import type { Billing } from './billing/Billing';
 import type { Clipboard } from './clipboard/Clipboard';
 import type { Clock } from './clock/Clock';
@@ -35,6 +36,7 @@ export interface Platform {
   files: Files;
   clipboard: Clipboard;
   haptics: Haptics;
+  appearance: SystemAppearance;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   AuthorizationWebView: ComponentType<AuthorizationWebViewProps>;
 }

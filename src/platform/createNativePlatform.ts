@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { createNativeAppearance } from './appearance/createNativeAppearance';
 import { createNativeBilling } from './billing/createNativeBilling';
 import { createNativeClipboard } from './clipboard/createNativeClipboard';
 import { systemClock } from './clock/systemClock';
@@ -34,6 +35,7 @@ export function createNativePlatform(apiBaseUrl: string): Platform {
     files: createNativeFiles(),
     clipboard: createNativeClipboard(),
     haptics: createNativeHaptics(),
+    appearance: createNativeAppearance(),
     DateTimePicker: NativeDateTimePicker,
     AuthorizationWebView: NativeAuthorizationWebView,
   };

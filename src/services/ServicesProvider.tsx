@@ -25,6 +25,9 @@ export function ServicesProvider({
   const { appearance } = useStore(services.preferences.store);
 
   useEffect(() => startServices(services), [services]);
+  useEffect(() => {
+    platform.appearance.setScheme(appearance);
+  }, [appearance, platform]);
   useEffect(
     () => services.erasableStorage.onErase(onErase),
     [onErase, services],

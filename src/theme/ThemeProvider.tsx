@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { ThemeContext } from './ThemeContext';
 import { DARK_THEME, LIGHT_THEME, type Theme } from './themes';
 
@@ -17,7 +17,6 @@ export function ThemeProvider({
     (appearance === 'system' ? systemScheme : appearance) === 'dark';
   return (
     <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {children}
     </ThemeContext>
   );

@@ -81,6 +81,12 @@ it('registers the rangeline URL scheme', () => {
   expect(urlType.CFBundleURLSchemes).toEqual(['rangeline']);
 });
 
+it("lets view controllers style the status bar, as the stack's statusBarStyle requires", () => {
+  expect(readPlist('ios/Rangeline/Info.plist')).toMatchObject({
+    UIViewControllerBasedStatusBarAppearance: true,
+  });
+});
+
 it('defines exactly the named colors that the widgets use', () => {
   const source = listPaths(['ios/RangelineWidgets'], /\.swift$/)
     .map(readText)

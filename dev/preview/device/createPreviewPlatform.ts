@@ -3,6 +3,7 @@ import type { Clock } from '../../../src/platform/clock/Clock';
 import { createNativeLocale } from '../../../src/platform/locale/createNativeLocale';
 import type { Platform } from '../../../src/platform/Platform';
 import { createFakeKeystore } from '../../../test/createFakeKeystore';
+import { createFakeAppearance } from '../../fakes/createFakeAppearance';
 import { createFakeBilling } from '../../fakes/createFakeBilling';
 import { createFakeHealthStore } from '../../fakes/createFakeHealthStore';
 import {
@@ -57,6 +58,7 @@ export function createPreviewPlatform(
     files: createBrowserFiles(),
     clipboard: { copyText: text => navigator.clipboard.writeText(text) },
     haptics: fakeHaptics,
+    appearance: createFakeAppearance(),
     DateTimePicker: PreviewDateTimePicker,
     AuthorizationWebView: PreviewWebView,
   };

@@ -39,6 +39,15 @@ it('keeps the dark appearance after a restart', async () => {
   });
 });
 
+it("applies the dark appearance to the system's bars and dialogs", async () => {
+  const { platform } = await renderApp({ path: 'settings' });
+
+  await pressButton(/Appearance/);
+  await selectOption('Dark');
+
+  expect(platform.appearance.getScheme()).toBe('dark');
+});
+
 it('shows an error when a preference cannot be stored', async () => {
   const { platform } = await renderApp({ path: 'settings' });
   platform.storage.failAfterWrites(0);

@@ -3,7 +3,6 @@
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="colorAccent">@color/accent</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
-        <item name="android:statusBarColor">@color/background</item>
         <item name="android:windowBackground">@color/background</item>
         <item name="android:windowLightStatusBar">@bool/is_light_theme</item>
     </style>
