@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   createStaticNavigation,
   DefaultTheme,
   type LinkingOptions,
@@ -23,6 +24,12 @@ function createLinkingOptions({
     prefixes: [URL_PREFIX],
     // Puts home below a linked screen, so that Back has somewhere to go.
     config: { initialRouteName: 'Home', screens: {} },
+    // Returns to an open screen of that name. By default, a link would cover an
+    // open sheet, or stack a second home.
+    getActionFromState({ routes }) {
+      const { name, params } = routes[routes.length - 1];
+      return CommonActions.navigate(name, params, { pop: true });
+    },
     getInitialURL: async () =>
       (await links.getInitialUrl()) ?? notifications.getInitialUrl(),
     subscribe(listener) {

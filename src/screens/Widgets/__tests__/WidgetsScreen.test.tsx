@@ -1,9 +1,10 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import {
   buildDashboard,
   buildEntry,
   buildMetric,
+  METRIC_ID,
 } from '../../../../test/builders';
 import { pressButton, toggleSwitch } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
@@ -81,4 +82,31 @@ it('asks for a metric when there is none', async () => {
   await renderApp({ path });
 
   expect(screen.getByText('Nothing to show yet')).toBeOnTheScreen();
+});
+
+describe('a tap on a widget while the app runs', () => {
+  const metricPath = `metrics/${METRIC_ID}`;
+
+  it('closes a sheet that covers the metric', async () => {
+    const { platform } = await renderApp({ rows, path: metricPath });
+    await pressButton('Add value');
+
+    await act(async () =>
+      platform.links.receiveUrl(`rangeline://${metricPath}`),
+    );
+
+    expect(
+      screen.queryByText('Save', { includeHiddenElements: true }),
+    ).toBeNull();
+  });
+
+  it('returns to home instead of opening a second one', async () => {
+    const { platform } = await renderApp({ rows, path });
+
+    await act(async () => platform.links.receiveUrl('rangeline://'));
+
+    expect(
+      screen.getAllByText('Dashboards', { includeHiddenElements: true }),
+    ).toHaveLength(1);
+  });
 });
