@@ -50,6 +50,11 @@ textarea,
   outline-offset: -2px;
 }
 
+/* A phone's multiline text input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* Safe-area insets of a phone with a notch, a small phone and a tablet. */
 .system-bars {
   --inset-top: 54px;

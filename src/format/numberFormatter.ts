@@ -17,8 +17,8 @@ export interface NumberFormatter {
   formatNumber(value: number, decimals?: number): string;
   /** `+50` */
   formatSignedNumber(value: number, decimals: number): string;
-  /** `70` or `70.25`: the decimals that `value` has, up to four. */
-  formatExactNumber(value: number): string;
+  /** `70` or `70.25`: the decimals that `value` has, from `minDecimals` to four. */
+  formatExactNumber(value: number, minDecimals?: number): string;
   /** `74.2 kg` */
   formatValue(value: number, options: DisplayOptions): string;
   /** `1.1%` or `20%`, without a sign. */
@@ -76,8 +76,8 @@ export function createNumberFormatter(
     return formatWithSign(value, decimals, '');
   }
 
-  function formatExactNumber(value: number): string {
-    return formatNumber(value, countDecimals(value));
+  function formatExactNumber(value: number, minDecimals: number = 0): string {
+    return formatNumber(value, Math.max(countDecimals(value), minDecimals));
   }
 
   return {

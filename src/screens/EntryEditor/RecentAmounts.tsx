@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text, Touchable } from '../../components/ui';
+import { appendUnit } from '../../format/numberFormatter';
 import { useServices } from '../../services/ServicesContext';
 import { useFormatter } from '../../store/hooks';
 import type { TrackedMetric } from '../../store/tracker';
@@ -17,12 +18,16 @@ export function RecentAmounts({
   form,
   trackedMetric: { metric, recordedDays },
 }: RecentAmountsProps): ReactElement | null {
-  const { t, formatInputText, formatNumber, formatValue } = useFormatter();
+  const { t, formatExactNumber, formatInputText } = useFormatter();
   const { haptics } = useServices().platform;
   const styles = useStyles();
   const amounts = listRecentAmounts(recordedDays);
   if (amounts.length === 0) {
     return null;
+  }
+
+  function formatAmount(amount: number): string {
+    return formatExactNumber(amount, metric.decimals);
   }
 
   function selectAmount(amount: number): void {
@@ -39,12 +44,12 @@ export function RecentAmounts({
         <Touchable
           key={amount}
           aria-label={t('entry.useAmount', {
-            value: formatValue(amount, metric),
+            value: appendUnit(formatAmount(amount), metric.unit),
           })}
           onPress={() => selectAmount(amount)}
           style={styles.amount}
         >
-          <Text weight="medium">{formatNumber(amount, metric.decimals)}</Text>
+          <Text weight="medium">{formatAmount(amount)}</Text>
         </Touchable>
       ))}
     </View>

@@ -36,16 +36,19 @@ export function useEntryEditor(
   const attemptWrite = useGuardedWrite();
 
   function writeEntry({ value, time, note }: EntryFormOutput): void {
-    if (storedEntry) {
-      tracker.updateEntry(storedEntry, {
-        // The field shows four decimals at most, and the stored value may have more.
-        value: dirtyFields.value ? value : storedEntry.value,
-        note,
-        ...time,
-      });
-    } else {
+    if (!storedEntry) {
       const now = createEntryTime(platform.clock.getCurrentTime(), timeZone);
       tracker.addEntry(metric.id, { value, note, ...(time ?? now) });
+      return;
+    }
+    // An update without a change would still stop an importer from updating the entry.
+    if (isDirty) {
+      // Untouched fields keep their precision and any change synced meanwhile.
+      tracker.updateEntry(storedEntry, {
+        value: dirtyFields.value ? value : storedEntry.value,
+        note: dirtyFields.note ? note : storedEntry.note,
+        ...time,
+      });
     }
   }
 

@@ -92,6 +92,19 @@ describe('adding', () => {
     expect(screen.getByText('Today 750 → 1,000 ml')).toBeOnTheScreen();
   });
 
+  it('offers a recent 4.5 unrounded for a metric without decimals', async () => {
+    await renderMetric({
+      metric: { aggregation: 'sum', unit: '€', decimals: 0 },
+      entries: [buildEntry({ value: 4.5 })],
+    });
+
+    await pressButton('Add value');
+
+    expect(screen.getByRole('button', { name: 'Use 4.5 €' })).toHaveTextContent(
+      '4.5',
+    );
+  });
+
   it('keeps the form when the write fails', async () => {
     const { platform } = await typeNewValue('74.2');
     platform.storage.failAfterWrites(0);
@@ -126,6 +139,32 @@ describe('editing', () => {
 
     expect(listVisibleEntries(services)).toMatchObject([
       { ...stored, note: 'After the run' },
+    ]);
+  });
+
+  it('leaves an imported value to its importer when Save changes nothing', async () => {
+    const entry = buildEntry({ origin: 'health', externalId: '2027-01-09' });
+    const { services } = await openEntry(entry);
+
+    await pressButton('Save');
+
+    expect(listVisibleEntries(services)).toMatchObject([
+      { isUserEdited: false },
+    ]);
+  });
+
+  it("keeps another device's new note when only the value is edited", async () => {
+    const entry = buildEntry({ note: null });
+    const { services } = await openEntry(entry);
+    act(() =>
+      services.tracker.storeRows({ entries: [{ ...entry, note: 'Fasted' }] }),
+    );
+
+    await fillField('Value', '73');
+    await pressButton('Save');
+
+    expect(listVisibleEntries(services)).toMatchObject([
+      { value: 73, note: 'Fasted' },
     ]);
   });
 
