@@ -14,6 +14,7 @@ export * from './range';
 export * from './search';
 export * from './streak';
 export * from './summary';
+export * from './takeItems';
 export * from './timeZone';
 export * from './trend';
 export * from './units';

@@ -2,9 +2,9 @@ import {
   countDaysBetween,
   selectPeriod,
   shiftDate,
+  takeItems,
   type Aggregation,
   type DailyHistory,
-  type DailyValue,
 } from '@rangeline/core';
 
 export const SPARKLINE_LENGTH = 14;
@@ -18,17 +18,6 @@ export interface SparklineShape {
   baselineY: number;
 }
 
-function selectLatestValues(history: DailyHistory): DailyValue[] {
-  const dailyValues: DailyValue[] = [];
-  for (const dailyValue of history) {
-    dailyValues.push(dailyValue);
-    if (dailyValues.length === SPARKLINE_LENGTH) {
-      break;
-    }
-  }
-  return dailyValues;
-}
-
 /** Bars show the 14 days up to the latest value, and a line the latest 14 values. */
 export function buildSparklineShape(
   history: DailyHistory,
@@ -36,7 +25,7 @@ export function buildSparklineShape(
 ): SparklineShape {
   const isSum = aggregation === 'sum';
   const type = isSum ? 'bars' : 'line';
-  const latestValues = selectLatestValues(history);
+  const latestValues = takeItems(history, SPARKLINE_LENGTH);
   if (latestValues.length === 0) {
     return { type, points: [], baselineY: 0 };
   }

@@ -1,4 +1,4 @@
-import { isImportedEntry, roundValue } from '@rangeline/core';
+import { isImportedEntry, roundValue, takeItems } from '@rangeline/core';
 import type { RecordedDay } from '../../store/tracker';
 
 const AMOUNT_COUNT = 4;
@@ -8,14 +8,7 @@ const RECENT_DAY_COUNT = 14;
 export function listRecentAmounts(
   recordedDays: Iterable<RecordedDay>,
 ): number[] {
-  const recentDays: RecordedDay[] = [];
-  for (const day of recordedDays) {
-    recentDays.push(day);
-    if (recentDays.length === RECENT_DAY_COUNT) {
-      break;
-    }
-  }
-  const amounts = recentDays
+  const amounts = takeItems(recordedDays, RECENT_DAY_COUNT)
     .flatMap(day => day.entries)
     .filter(entry => !isImportedEntry(entry))
     .map(entry => roundValue(entry.value));

@@ -4,6 +4,7 @@ import {
   getEntryDate,
   groupByKey,
   isLive,
+  memoizeByKey,
   type DailyHistory,
   type DailyValue,
   type Dashboard,
@@ -36,34 +37,34 @@ export function createTrackedMetric(
   dashboard: Dashboard,
   { entries, milestones }: Repositories,
 ): TrackedMetric {
-  const dailyValuesByMonth = new Map<Month, DailyValue[]>();
-
   function readLiveEntries(month: Month): Entry[] {
     return entries.readMonth(metric.id, month).filter(isLive);
   }
 
-  function readDailyValues(month: Month): DailyValue[] {
-    const dailyValues =
-      dailyValuesByMonth.get(month) ??
-      aggregateByDay(readLiveEntries(month), metric.aggregation);
-    dailyValuesByMonth.set(month, dailyValues);
-    return dailyValues;
-  }
+  const readDailyValues = memoizeByKey((month: Month) =>
+    aggregateByDay(readLiveEntries(month), metric.aggregation),
+  );
 
-  function* iterateDailyValues(): Iterator<DailyValue> {
-    for (const month of entries.listMonths(metric.id)) {
-      yield* readDailyValues(month);
-    }
-  }
+  const readRecordedDays = memoizeByKey((month: Month): RecordedDay[] => {
+    const sortedEntries = readLiveEntries(month).sort(compareNewestFirst);
+    const entriesByDate = groupByKey(sortedEntries, getEntryDate);
+    return readDailyValues(month).map(({ date, value }) => ({
+      date,
+      value,
+      entries: entriesByDate.get(date) ?? [],
+    }));
+  });
 
-  function* iterateRecordedDays(): Iterator<RecordedDay> {
-    for (const month of entries.listMonths(metric.id)) {
-      const sortedEntries = readLiveEntries(month).sort(compareNewestFirst);
-      const entriesByDate = groupByKey(sortedEntries, getEntryDate);
-      for (const { date, value } of readDailyValues(month)) {
-        yield { date, value, entries: entriesByDate.get(date) ?? [] };
-      }
-    }
+  function concatenateMonths<Day>(
+    readMonth: (month: Month) => Day[],
+  ): Iterable<Day> {
+    return {
+      *[Symbol.iterator]() {
+        for (const month of entries.listMonths(metric.id)) {
+          yield* readMonth(month);
+        }
+      },
+    };
   }
 
   return {
@@ -78,7 +79,7 @@ export function createTrackedMetric(
         (left, right) =>
           Date.parse(left.targetDate) - Date.parse(right.targetDate),
       ),
-    dailyValues: { [Symbol.iterator]: iterateDailyValues },
-    recordedDays: { [Symbol.iterator]: iterateRecordedDays },
+    dailyValues: concatenateMonths(readDailyValues),
+    recordedDays: concatenateMonths(readRecordedDays),
   };
 }
