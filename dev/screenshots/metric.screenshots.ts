@@ -80,6 +80,15 @@ test('equal values and one value', async ({
   await saveScreenshot(device, 'chart-one-value');
 });
 
+test('empty period', async ({ openDevice, saveScreenshot, t }) => {
+  const device = await openDevice({
+    dataSet: 'stress',
+    path: `metrics/${SAMPLE_IDS.bodyFat}`,
+  });
+  await device.selectOption(t('metricDetail.period.spoken.30D'));
+  await saveScreenshot(device, 'chart-empty-period');
+});
+
 test('empty and removed', async ({ openDevice, saveScreenshot }) => {
   const device = await openDevice({
     dataSet: 'empty',

@@ -52,5 +52,5 @@ export function getInitialPeriod(
   const [latest, previous = latest] = history;
   const ageDays = previous ? countDaysBetween(previous.date, currentDate) : 0;
   const periods = ['30D', '90D', '1Y'] as const;
-  return periods.find(period => ageDays < PERIOD_DAYS[period]) ?? '1Y';
+  return periods.find(period => ageDays < PERIOD_DAYS[period]) ?? 'all';
 }

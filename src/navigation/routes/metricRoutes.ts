@@ -4,7 +4,12 @@ import { MilestoneEditorScreen } from '../../screens/MilestoneEditor/MilestoneEd
 import { SHEET_OPTIONS } from '../sheetOptions';
 
 export const metricRoutes = {
-  MetricDetail: { screen: MetricDetailScreen, linking: 'metrics/:metricId' },
+  MetricDetail: {
+    screen: MetricDetailScreen,
+    linking: 'metrics/:metricId',
+    // From iOS 26, a swipe to the right goes back from anywhere, which competes with scrubbing.
+    options: { fullScreenGestureEnabled: false },
+  },
   EntryEditor: {
     screen: EntryEditorScreen,
     linking: 'metrics/:metricId/add',

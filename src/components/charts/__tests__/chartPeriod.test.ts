@@ -5,7 +5,8 @@ import { getInitialPeriod } from '../chartPeriod';
 it.each([
   { ageDays: 29, period: '30D' },
   { ageDays: 30, period: '90D' },
-  { ageDays: 900, period: '1Y' },
+  { ageDays: 364, period: '1Y' },
+  { ageDays: 365, period: 'all' },
 ])(
   'opens on $period when the previous value is $ageDays days old',
   ({ ageDays, period }) => {
