@@ -10,9 +10,12 @@ export { ThemeProvider } from './ThemeProvider';
 export { DARK_THEME, LIGHT_THEME, type ColorName, type Theme } from './themes';
 export {
   fonts,
+  getMaxFontScale,
+  LIMITED_FONT_SCALE,
   typography,
   type FontWeight,
   type TextVariant,
 } from './typography';
+export { useFontScale, useIsLargeText } from './useFontScale';
 export { useIsShortWindow } from './useIsShortWindow';
 export { useIsTablet } from './useIsTablet';

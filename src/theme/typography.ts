@@ -32,3 +32,14 @@ export const typography = {
 
 export type FontWeight = keyof typeof fonts;
 export type TextVariant = keyof typeof typography;
+
+const LARGE_FONT_SIZE = 24;
+
+/** For text that is already large or has no room to wrap, as in the systems' own bars. */
+export const LIMITED_FONT_SCALE = 1.4;
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return typography[variant].fontSize > LARGE_FONT_SIZE
+    ? LIMITED_FONT_SCALE
+    : 2;
+}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   createStylesHook,
+  LIMITED_FONT_SCALE,
   radii,
   spacing,
   useTheme,
@@ -57,7 +58,12 @@ export function ChartCursor({
       <View style={[styles.tooltipRow, { bottom: height + TOOLTIP_GAP }]}>
         <View style={{ flexGrow: 100 * point.x }} />
         <View style={styles.tooltip}>
-          <Text variant="label" color="surface" align="center">
+          <Text
+            variant="label"
+            color="surface"
+            align="center"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {label}
           </Text>
         </View>

@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { spacing, useFontScale } from '../../theme';
 
 const MIN_FIELD_WIDTH = 136;
 
@@ -15,7 +15,7 @@ export function FieldRow({
   minFieldWidth = MIN_FIELD_WIDTH,
   children,
 }: FieldRowProps): ReactElement {
-  const flexBasis = minFieldWidth * useWindowDimensions().fontScale;
+  const flexBasis = minFieldWidth * useFontScale();
   return (
     <View style={styles.row}>
       {Children.map(children, field => (

@@ -2,10 +2,24 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LIMITED_FONT_SCALE } from '../../theme';
 import { IconButton, Text } from '../ui';
 import { TextField, type TextFieldProps } from './TextField';
 import { toggleSign } from './toggleSign';
 import { useControlStyles } from './useControlStyles';
+
+const PADDING_AND_TOGGLE_WIDTH = 72;
+const CHARACTER_WIDTH = 9;
+const MIN_CHARACTER_COUNT = 7;
+
+/** The width at which a `NumberField` shows all of `text` and `unit`. */
+export function estimateNumberFieldWidth(text: string, unit: string): number {
+  const characterCount = Math.max(
+    text.length + unit.length,
+    MIN_CHARACTER_COUNT,
+  );
+  return PADDING_AND_TOGGLE_WIDTH + characterCount * CHARACTER_WIDTH;
+}
 
 interface NumberFieldProps<
   Values extends FieldValues,
@@ -33,6 +47,7 @@ export function NumberField<Values extends FieldValues, Output>({
             variant="label"
             color="textMuted"
             numberOfLines={1}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             style={styles.unit}
           >
             {unit}

@@ -3,7 +3,13 @@ import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
-import { createStylesHook, spacing, typography, useTheme } from '../../theme';
+import {
+  createStylesHook,
+  getMaxFontScale,
+  spacing,
+  typography,
+  useTheme,
+} from '../../theme';
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
@@ -19,7 +25,7 @@ export function TextInput({
   return (
     <NativeTextInput
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale('body')}
       placeholderTextColor={colors.textMuted}
       selectionColor={colors.accent}
       style={[styles.input, style]}

@@ -1,7 +1,7 @@
 export { DateField } from './DateField';
 export { Field, FieldError } from './Field';
 export { FieldRow } from './FieldRow';
-export { NumberField } from './NumberField';
+export { estimateNumberFieldWidth, NumberField } from './NumberField';
 export {
   createNumberTextSchema,
   createOptionalNumberTextSchema,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../theme';
+import { LIMITED_FONT_SCALE, sizes, spacing } from '../../theme';
 import { IconButton, Text } from '../ui';
 
 interface ScreenHeaderProps {
@@ -31,6 +31,7 @@ export function ScreenHeader({
             role="heading"
             align="center"
             numberOfLines={2}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           >
             {title}
           </Text>

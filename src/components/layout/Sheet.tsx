@@ -6,7 +6,13 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook, radii, spacing, useIsTablet } from '../../theme';
+import {
+  createStylesHook,
+  LIMITED_FONT_SCALE,
+  radii,
+  spacing,
+  useIsTablet,
+} from '../../theme';
 import { IconButton, Text } from '../ui';
 import { useSheetMotion } from './useSheetMotion';
 
@@ -72,6 +78,7 @@ export function Sheet({
               variant="heading"
               role="heading"
               numberOfLines={2}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
               style={styles.title}
             >
               {title}

@@ -1,6 +1,12 @@
+import { clampValue } from '@rangeline/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, typography, type TextVariant } from '../../theme';
+import {
+  getMaxFontScale,
+  spacing,
+  typography,
+  type TextVariant,
+} from '../../theme';
 import { Text } from '../ui';
 
 type ValueVariant = 'display' | 'tileValue' | 'heading' | 'body';
@@ -12,11 +18,14 @@ const UNIT_VARIANTS: Record<ValueVariant, TextVariant> = {
   body: 'caption',
 };
 
+// The characters of body text that fit in a card in a 320-point window.
+const DEFAULT_MAX_LENGTH = 22;
+
 interface ValueTextProps {
   valueText: string;
   unit: string;
   variant?: ValueVariant;
-  /** A longer `valueText` is set smaller, so that it takes the width of this many characters. */
+  /** The available width, in characters of `variant` at the default text size. */
   maxLength?: number;
 }
 
@@ -25,20 +34,22 @@ export function ValueText({
   valueText,
   unit,
   variant = 'body',
-  maxLength = Infinity,
+  maxLength = DEFAULT_MAX_LENGTH,
 }: ValueTextProps): ReactElement {
-  const scale = Math.min(1, maxLength / valueText.length);
+  // With a `lineHeight`, iOS' `adjustsFontSizeToFit` can shrink text that fits to 4 points.
+  const fittingScale = maxLength / valueText.length;
   const fontSize = Math.max(
     typography.caption.fontSize,
-    typography[variant].fontSize * scale,
+    typography[variant].fontSize * Math.min(fittingScale, 1),
   );
+  const maxFontScale = clampValue(fittingScale, 1, getMaxFontScale(variant));
   return (
     <View style={styles.row}>
       <Text
         variant={variant}
         weight="semiBold"
         numberOfLines={1}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={maxFontScale}
         style={{ fontSize }}
       >
         {valueText}
@@ -49,6 +60,7 @@ export function ValueText({
           weight="medium"
           color="textMuted"
           numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale}
         >
           {unit}
         </Text>

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useFormatter } from '../../store/hooks';
 import type { TrackedMetric } from '../../store/tracker';
-import { resolvePaletteColor, spacing } from '../../theme';
+import { resolvePaletteColor, spacing, useIsLargeText } from '../../theme';
 import {
   Badge,
   Card,
@@ -23,14 +23,16 @@ const STATE_BADGES: Record<MilestoneState, { tone: Tone; icon: IconName }> = {
   missed: { tone: 'danger', icon: 'xmark' },
 };
 
-function ScaleText(props: TextProps): ReactElement {
+function ScaleText({ align, children }: TextProps): ReactElement {
   return (
     <Text
       variant="caption"
       color="textMuted"
+      align={useIsLargeText() ? undefined : align}
       style={styles.scaleText}
-      {...props}
-    />
+    >
+      {children}
+    </Text>
   );
 }
 
@@ -49,6 +51,7 @@ export function MilestoneCard({
   style,
 }: MilestoneCardProps): ReactElement {
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const description = useMemo(
     () => describeMilestone(milestone, trackedMetric, formatter),
     [milestone, trackedMetric, formatter],
@@ -59,7 +62,7 @@ export function MilestoneCard({
   const card = (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, isLargeText && styles.fullWidth]}>
           <Text weight="medium">{description.title}</Text>
           <Text variant="caption" color="textMuted">
             {description.subtitle}
@@ -75,9 +78,11 @@ export function MilestoneCard({
         }
         color={state === 'missed' ? 'neutral' : dashboardColor}
       />
-      <View style={styles.scale}>
+      <View style={!isLargeText && styles.scale}>
         <ScaleText>{description.startText}</ScaleText>
-        <ScaleText align="center">{description.expectedText}</ScaleText>
+        {description.expectedText !== null && (
+          <ScaleText align="center">{description.expectedText}</ScaleText>
+        )}
         <ScaleText align="right">{description.targetText}</ScaleText>
       </View>
     </Card>
@@ -108,6 +113,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   texts: { flexGrow: 1, flexBasis: 130 },
+  fullWidth: { flexBasis: '100%' },
   scale: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -5,6 +5,7 @@ import {
   radii,
   spacing,
   TINT_OPACITY,
+  useFontScale,
   useTheme,
 } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -27,9 +28,10 @@ export function Badge({
   spokenLabel,
 }: BadgeProps): ReactElement {
   const backgroundColor = applyOpacity(useTheme().colors[tone], TINT_OPACITY);
+  const iconSize = 11 * useFontScale();
   return (
     <View style={[styles.badge, { backgroundColor }]}>
-      {icon && <Icon name={icon} size={11} color={tone} />}
+      {icon && <Icon name={icon} size={iconSize} color={tone} />}
       <Text
         variant="caption"
         weight="semiBold"

@@ -5,7 +5,14 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { radii, sizes, spacing, useTheme, type ColorName } from '../../theme';
+import {
+  radii,
+  sizes,
+  spacing,
+  useFontScale,
+  useTheme,
+  type ColorName,
+} from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -53,6 +60,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { background, foreground } = VARIANT_COLORS[variant];
+  const iconSize = 14 * useFontScale();
   return (
     <Touchable
       aria-label={spokenLabel}
@@ -68,7 +76,9 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
-      {icon && !isLoading && <Icon name={icon} size={14} color={foreground} />}
+      {icon && !isLoading && (
+        <Icon name={icon} size={iconSize} color={foreground} />
+      )}
       <Text
         weight={background ? 'semiBold' : 'medium'}
         color={foreground}

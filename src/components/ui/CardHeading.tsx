@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { sizes, spacing, type ColorName } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing, useFontScale, type ColorName } from '../../theme';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -23,7 +23,7 @@ export function CardHeading({
   subtitle,
   accessory,
 }: CardHeadingProps): ReactElement {
-  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_TEXT_WIDTH * useFontScale();
   return (
     <View style={styles.row}>
       <IconTile icon={icon} color={color} size={sizes.touchTarget} />

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, type ColorName } from '../../theme';
+import { spacing, useIsLargeText, type ColorName } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -14,7 +14,7 @@ interface ListRowProps {
   maxSubtitleLines?: number;
   icon?: IconName;
   iconColor?: ColorName;
-  /** Muted text at the end of the row. */
+  /** Muted text at the end of the row or, with large text, below the title. */
   detail?: string;
   /** A badge, value or control at the end of the row. */
   accessory?: ReactNode;
@@ -37,6 +37,16 @@ export function ListRow({
   hasChevron = onPress !== undefined,
   spokenLabel,
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const detailText = detail ? (
+    <Text
+      variant="label"
+      color="textMuted"
+      style={!isLargeText && styles.trailingDetail}
+    >
+      {detail}
+    </Text>
+  ) : null;
   const content = (
     <>
       {icon && <IconTile icon={icon} color={iconColor} />}
@@ -53,17 +63,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && detailText}
       </View>
-      {detail ? (
-        <Text
-          variant="label"
-          color="textMuted"
-          align="right"
-          style={styles.detail}
-        >
-          {detail}
-        </Text>
-      ) : null}
+      {!isLargeText && detailText}
       {accessory}
       {hasChevron && <Icon name="chevron-right" size={12} color="neutral" />}
     </>
@@ -92,5 +94,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1 },
-  detail: { maxWidth: '40%' },
+  trailingDetail: { maxWidth: '40%', textAlign: 'right' },
 });

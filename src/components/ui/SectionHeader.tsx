@@ -26,10 +26,11 @@ export function SectionHeader({
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     minHeight: sizes.touchTarget,
     marginBottom: -spacing.sm,
     paddingLeft: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

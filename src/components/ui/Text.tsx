@@ -5,15 +5,13 @@ import {
 } from 'react-native';
 import {
   fonts,
+  getMaxFontScale,
   typography,
   useTheme,
   type ColorName,
   type FontWeight,
   type TextVariant,
 } from '../../theme';
-
-// Text that is already large grows less, as in the systems' own text styles.
-const LARGE_FONT_SIZE = 24;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -42,7 +40,7 @@ export function Text({
   };
   return (
     <NativeText
-      maxFontSizeMultiplier={variantStyle.fontSize > LARGE_FONT_SIZE ? 1.4 : 2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[textStyle, style]}
       {...textProps}
     />

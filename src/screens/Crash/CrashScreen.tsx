@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Screen } from '../../components/layout';
+import { ScrollScreen } from '../../components/layout';
 import { Button, StateMessage } from '../../components/ui';
 import { createI18n, resolveLanguage } from '../../i18n/createI18n';
 import type { DeviceLocale } from '../../platform/locale/DeviceLocale';
@@ -20,7 +20,7 @@ export function CrashScreen({
   );
   return (
     <ThemeProvider appearance="system">
-      <Screen>
+      <ScrollScreen>
         <StateMessage
           icon="triangle-exclamation"
           color="warning"
@@ -29,7 +29,7 @@ export function CrashScreen({
         >
           <Button label={t('common.crash.action')} onPress={onRestart} />
         </StateMessage>
-      </Screen>
+      </ScrollScreen>
     </ThemeProvider>
   );
 }

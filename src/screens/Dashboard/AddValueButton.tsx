@@ -2,7 +2,7 @@ import type { Metric } from '@rangeline/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, Touchable } from '../../components/ui';
 import {
   createStylesHook,
@@ -10,6 +10,7 @@ import {
   sizes,
   spacing,
   typography,
+  useFontScale,
 } from '../../theme';
 import { TILE_PADDING } from './gridLayout';
 
@@ -20,8 +21,7 @@ export function AddValueButton({ metric }: { metric: Metric }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  const nameHeight =
-    typography.label.lineHeight * useWindowDimensions().fontScale;
+  const nameHeight = typography.label.lineHeight * useFontScale();
   return (
     <Touchable
       aria-label={t('dashboards.tile.addValue', { name: metric.name })}

@@ -1,13 +1,14 @@
 import type { Metric } from '@rangeline/core';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 import { useGuardedWrite } from '../../components/form';
 import { useServices } from '../../services/ServicesContext';
 import type { TrackedMetric } from '../../store/tracker';
+import { useFontScale } from '../../theme';
 import { calculateGridLayout, TILE_GAP } from './gridLayout';
 import { DRAG_DELAY_MS, MetricTile } from './MetricTile';
 
@@ -26,7 +27,7 @@ export function MetricGrid({
   const { t } = useTranslation();
   const { tracker, platform } = useServices();
   const attemptWrite = useGuardedWrite();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { columnCount, tileWidth, tileHeight } = calculateGridLayout(
     width,
     fontScale,
@@ -84,9 +85,11 @@ export function MetricGrid({
       itemEntering={null}
       itemExiting={null}
       onOrderChange={() => platform.haptics.playFeedback('selection')}
-      onDragEnd={({ data, toIndex }) =>
-        moveMetric(data[toIndex].metric, toIndex)
-      }
+      onDragEnd={({ data, fromIndex, toIndex }) => {
+        if (toIndex !== fromIndex) {
+          moveMetric(data[toIndex].metric, toIndex);
+        }
+      }}
     />
   );
 }

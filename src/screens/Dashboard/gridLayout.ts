@@ -5,11 +5,10 @@ export const TILE_GAP = spacing.md;
 export const TILE_PADDING = 14;
 const MIN_TILE_WIDTH = 144;
 const PREFERRED_TILE_WIDTH = 216;
-const MAX_FONT_SCALE = 2;
 const TILE_TEXT_HEIGHT = 80;
 const TILE_CHART_AND_PADDING_HEIGHT = 94;
 
-export interface GridLayout {
+interface GridLayout {
   columnCount: number;
   tileWidth: number;
   /** Fixed, because the sortable grid does not stretch the tiles of a row. */
@@ -25,7 +24,7 @@ export function calculateGridLayout(
   gridWidth: number,
   fontScale: number,
 ): GridLayout {
-  const scale = clampValue(fontScale, 1, MAX_FONT_SCALE);
+  const scale = Math.max(fontScale, 1);
   const columnCount = Math.max(
     clampValue(countColumns(gridWidth, MIN_TILE_WIDTH * scale), 1, 2),
     countColumns(gridWidth, PREFERRED_TILE_WIDTH * scale),

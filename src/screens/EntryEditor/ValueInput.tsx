@@ -5,7 +5,13 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { TextInput, toggleSign } from '../../components/form';
 import { IconButton, Text } from '../../components/ui';
 import { useFormatter } from '../../store/hooks';
-import { fonts, spacing, typography, useTheme } from '../../theme';
+import {
+  fonts,
+  LIMITED_FONT_SCALE,
+  spacing,
+  typography,
+  useTheme,
+} from '../../theme';
 import type { EntryForm } from './entryForm';
 
 // A longer text is set smaller, so that it still fits a 320-point screen.
@@ -85,6 +91,7 @@ export function ValueInput({
           weight="medium"
           color="textMuted"
           numberOfLines={1}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={styles.unit}
         >
           {metric.unit}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { RANGE_STATUS_COLORS } from '../../components/metric/StatusDot';
 import { useReading } from '../../components/metric/useReading';
 import { ValueText } from '../../components/metric/ValueText';
@@ -8,7 +8,13 @@ import { Icon, Text, Touchable } from '../../components/ui';
 import { useSourceNotice } from '../../sources';
 import { useCurrentDate } from '../../store/hooks';
 import type { TrackedMetric } from '../../store/tracker';
-import { createStylesHook, radii, spacing, useTheme } from '../../theme';
+import {
+  createStylesHook,
+  radii,
+  spacing,
+  useFontScale,
+  useTheme,
+} from '../../theme';
 
 const MIN_READING_WIDTH = 88;
 const DIGIT_WIDTH = 8;
@@ -35,7 +41,7 @@ function CardReadingView({
   const notice = useSourceNotice(metric);
   const currentDate = useCurrentDate();
   const backgroundColor = useTheme().colors[RANGE_STATUS_COLORS[rangeStatus]];
-  const flexBasis = estimateWidth(valueText) * useWindowDimensions().fontScale;
+  const flexBasis = estimateWidth(valueText) * useFontScale();
   return (
     <Touchable
       aria-label={[spokenLabel, notice?.label].filter(Boolean).join(', ')}

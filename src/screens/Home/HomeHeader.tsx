@@ -5,6 +5,9 @@ import { useHomeNavigation } from '../../navigation/useHomeNavigation';
 import { useFormatter } from '../../store/hooks';
 import { spacing } from '../../theme';
 
+// A larger title would not fit beside the buttons in a 320-point window.
+const MAX_TITLE_FONT_SCALE = 1.05;
+
 export function HomeHeader(): ReactElement {
   const { t, currentDate, formatDate } = useFormatter();
   const { openScreen } = useHomeNavigation();
@@ -18,7 +21,7 @@ export function HomeHeader(): ReactElement {
           variant="title"
           role="heading"
           numberOfLines={1}
-          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         >
           {t('dashboards.title')}
         </Text>

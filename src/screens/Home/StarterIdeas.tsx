@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useGuardedWrite } from '../../components/form';
 import {
   Card,
@@ -13,7 +13,7 @@ import { useHomeNavigation } from '../../navigation/useHomeNavigation';
 import { useServices } from '../../services/ServicesContext';
 import { useLocaleSettings } from '../../store/hooks';
 import { METRIC_DEFAULTS } from '../../store/tracker';
-import { resolvePaletteColor, spacing } from '../../theme';
+import { resolvePaletteColor, spacing, useFontScale } from '../../theme';
 import {
   listStarterDashboards,
   type StarterDashboard,
@@ -27,7 +27,7 @@ export function StarterIdeas(): ReactElement {
   const { openDashboard } = useHomeNavigation();
   const attemptWrite = useGuardedWrite();
   const starters = listStarterDashboards(t, useLocaleSettings());
-  const flexBasis = MIN_IDEA_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_IDEA_WIDTH * useFontScale();
 
   function createFromStarter({ dashboard, metrics }: StarterDashboard): void {
     const dashboardId = tracker.createDashboard(dashboard).id;

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ChangeBadge } from '../../components/metric/ChangeBadge';
 import { RangeBadge } from '../../components/metric/RangeBadge';
 import { ValueText } from '../../components/metric/ValueText';
 import { Text } from '../../components/ui';
 import { useFormatter } from '../../store/hooks';
 import type { TrackedMetric } from '../../store/tracker';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { describeCurrentValue } from './describeCurrentValue';
-
-const BADGE_WIDTH = 156;
 
 export function CurrentValue({
   trackedMetric,
@@ -17,7 +15,7 @@ export function CurrentValue({
   trackedMetric: TrackedMetric;
 }): ReactElement {
   const formatter = useFormatter();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { summary, valueText, dayText, rangeStatus, change } =
     describeCurrentValue(trackedMetric, formatter);
   return (
@@ -34,7 +32,7 @@ export function CurrentValue({
             {dayText}
           </Text>
         </View>
-        <View style={[styles.badges, { flexBasis: BADGE_WIDTH * fontScale }]}>
+        <View style={[styles.badges, isLargeText && styles.fullWidth]}>
           <RangeBadge status={rangeStatus} />
           {change && <ChangeBadge change={change} />}
         </View>
@@ -60,10 +58,12 @@ const styles = StyleSheet.create({
   // Stacked beside the value, or in one line below a long one.
   badges: {
     flexDirection: 'row',
+    flexBasis: 156,
     flexGrow: 1,
     flexShrink: 1,
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: 6,
   },
+  fullWidth: { flexBasis: '100%', justifyContent: 'flex-start' },
 });

@@ -1,12 +1,12 @@
 import type { Metric } from '@rangeline/core';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { ChartStatistics } from '../../components/charts/chartModel';
 import { NO_VALUE_TEXT } from '../../components/metric/describeReading';
 import { ValueText } from '../../components/metric/ValueText';
 import { Text } from '../../components/ui';
 import { useFormatter } from '../../store/hooks';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, radii, spacing, useFontScale } from '../../theme';
 
 const STATISTIC_NAMES = ['lowest', 'average', 'highest'] as const;
 const CELL_PADDING = 10;
@@ -27,7 +27,7 @@ export function StatisticsRow({
   metric,
 }: StatisticsRowProps): ReactElement {
   const { t, formatNumber } = useFormatter();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const styles = useStyles();
   const valueTexts = STATISTIC_NAMES.map(name =>
     statistics

@@ -5,7 +5,7 @@ import { StatusDot } from '../../components/metric/StatusDot';
 import { ValueText } from '../../components/metric/ValueText';
 import { Text, Touchable } from '../../components/ui';
 import { useFormatter } from '../../store/hooks';
-import { createStylesHook, sizes, spacing } from '../../theme';
+import { createStylesHook, sizes, spacing, useIsLargeText } from '../../theme';
 import type { ValueRowDescription } from './valueRows';
 
 interface ValueRowContentProps extends ValueRowDescription {
@@ -23,6 +23,7 @@ export function ValueRowContent({
 }: ValueRowContentProps): ReactElement {
   const { t, formatNumber, formatValue } = useFormatter();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isNested = rangeStatus === null;
   const hasStatus = !isNested && rangeStatus !== 'none';
   const spokenParts = [
@@ -36,6 +37,16 @@ export function ValueRowContent({
     style: [styles.row, isNested && styles.nestedRow],
   };
 
+  const valueText = isNested ? (
+    <Text variant="label" color="textMuted">
+      {formatValue(value, metric)}
+    </Text>
+  ) : (
+    <ValueText
+      valueText={formatNumber(value, metric.decimals)}
+      unit={metric.unit}
+    />
+  );
   const content = (
     <>
       <View style={styles.texts}>
@@ -47,19 +58,9 @@ export function ValueRowContent({
             {details.join(' · ')}
           </Text>
         )}
+        {isLargeText && valueText}
       </View>
-      <View style={styles.value}>
-        {isNested ? (
-          <Text variant="label" color="textMuted">
-            {formatValue(value, metric)}
-          </Text>
-        ) : (
-          <ValueText
-            valueText={formatNumber(value, metric.decimals)}
-            unit={metric.unit}
-          />
-        )}
-      </View>
+      {!isLargeText && <View style={styles.value}>{valueText}</View>}
       {hasStatus && <StatusDot status={rangeStatus} />}
     </>
   );

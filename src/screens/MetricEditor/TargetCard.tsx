@@ -1,8 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Field, FieldRow, NumberField } from '../../components/form';
+import {
+  estimateNumberFieldWidth,
+  Field,
+  FieldRow,
+  NumberField,
+} from '../../components/form';
 import { Card, SegmentedControl } from '../../components/ui';
-import type { MetricFormValues } from './metricForm';
 import type { MetricEditor } from './useMetricEditor';
 
 const BOUNDS = ['rangeMin', 'rangeMax'] as const;
@@ -12,25 +16,6 @@ const DIRECTIONS = [
   { value: 'lower', icon: 'arrow-down' },
 ] as const;
 
-const CHARACTER_WIDTH = 9;
-// The padding and the sign toggle.
-const EMPTY_FIELD_WIDTH = 64;
-const MIN_CHARACTER_COUNT = 7;
-
-/** Long limits get a line each, so that no digit is hidden. */
-function estimateFieldWidth({
-  rangeMin,
-  rangeMax,
-  unit,
-}: MetricFormValues): number {
-  const characterCount =
-    Math.max(rangeMin.length, rangeMax.length) + unit.length;
-  return (
-    EMPTY_FIELD_WIDTH +
-    Math.max(characterCount, MIN_CHARACTER_COUNT) * CHARACTER_WIDTH
-  );
-}
-
 export function TargetCard({
   editor: { form, values, updateValues },
 }: {
@@ -38,6 +23,10 @@ export function TargetCard({
 }): ReactElement {
   const { t } = useTranslation();
   const directionLabel = t('metricEditor.direction.label');
+  // Long limits get a line each, so that no digit is hidden.
+  const minFieldWidth = Math.max(
+    ...BOUNDS.map(name => estimateNumberFieldWidth(values[name], values.unit)),
+  );
 
   // The error of a reversed range is on `rangeMin`, but either bound can fix it.
   useEffect(() => {
@@ -48,7 +37,7 @@ export function TargetCard({
 
   return (
     <Card>
-      <FieldRow minFieldWidth={estimateFieldWidth(values)}>
+      <FieldRow minFieldWidth={minFieldWidth}>
         {BOUNDS.map(name => (
           <NumberField
             key={name}

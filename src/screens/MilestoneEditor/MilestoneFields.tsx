@@ -1,14 +1,14 @@
 import { useEffect, type ReactElement } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DateField, FieldRow, NumberField } from '../../components/form';
+import {
+  DateField,
+  estimateNumberFieldWidth,
+  FieldRow,
+  NumberField,
+} from '../../components/form';
 import { Card } from '../../components/ui';
 import type { MilestoneForm } from './milestoneForm';
-
-// A number field's padding and sign toggle, and the width of a character, in points.
-const NUMBER_FIELD_INSET = 76;
-const CHARACTER_WIDTH = 9;
-const MIN_NUMBER_LENGTH = 7;
 
 interface MilestoneDateFieldProps {
   control: MilestoneForm['control'];
@@ -57,10 +57,10 @@ export function MilestoneFields({
   }, [isSubmitted, startValue, startDate, trigger]);
 
   // Sized by the initial value, so that the layout holds while the user types.
-  const initialText = `${defaultValues?.startValue}${unit}`;
-  const minFieldWidth =
-    NUMBER_FIELD_INSET +
-    CHARACTER_WIDTH * Math.max(initialText.length, MIN_NUMBER_LENGTH);
+  const minFieldWidth = estimateNumberFieldWidth(
+    defaultValues?.startValue ?? '',
+    unit,
+  );
 
   return (
     <Card>

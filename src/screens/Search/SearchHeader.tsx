@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from '../../components/form';
 import { Icon, IconButton } from '../../components/ui';
-import { sizes, spacing } from '../../theme';
+import { LIMITED_FONT_SCALE, sizes, spacing } from '../../theme';
 import { useSearchBoxStyles } from './useSearchBoxStyles';
 
 interface SearchHeaderProps {
@@ -38,6 +38,7 @@ export function SearchHeader({
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         />
         {text !== '' && (
           <IconButton
