@@ -1,21 +1,20 @@
-import type { App } from '../http/App';
-import { requireScope } from './guards';
 import {
+  addedEntrySchema,
   dashboardFilterSchema,
+  dashboardListSchema,
   entryRequestSchema,
+  insightListSchema,
+  metricDetailSchema,
   metricFilterSchema,
+  metricListSchema,
   metricReferenceSchema,
   pageRequestSchema,
   periodRequestSchema,
-} from './schemas/requests';
-import {
-  addedEntrySchema,
-  dashboardListSchema,
-  insightListSchema,
-  metricDetailSchema,
-  metricListSchema,
   valueListSchema,
-} from './schemas/responses';
+} from '@rangeline/core/assistant';
+import { z } from 'zod';
+import type { App } from '../http/App';
+import { requireScope } from './guards';
 import {
   addEntry,
   getMetric,
@@ -29,6 +28,8 @@ export const OPEN_API_FIELDS = {
   tags: ['Assistant'],
   security: [{ assistantToken: [] }],
 };
+
+const metricParamsSchema = z.object({ id: metricReferenceSchema });
 
 export function registerRestRoutes(app: App): void {
   app.get(
@@ -62,35 +63,34 @@ export function registerRestRoutes(app: App): void {
   );
 
   app.get(
-    '/assistant/metrics/:metric',
+    '/assistant/metrics/:id',
     {
       onRequest: requireScope('read'),
       schema: {
         ...OPEN_API_FIELDS,
         operationId: 'getMetric',
         summary: 'Read one metric with its milestones and recent values',
-        params: metricReferenceSchema,
+        params: metricParamsSchema,
         response: { 200: metricDetailSchema },
       },
     },
-    ({ assistant, params }) => getMetric(assistant, params.metric),
+    ({ assistant, params }) => getMetric(assistant, params.id),
   );
 
   app.get(
-    '/assistant/metrics/:metric/values',
+    '/assistant/metrics/:id/values',
     {
       onRequest: requireScope('read'),
       schema: {
         ...OPEN_API_FIELDS,
         operationId: 'listValues',
         summary: "List a metric's daily values for a period",
-        params: metricReferenceSchema,
+        params: metricParamsSchema,
         querystring: periodRequestSchema,
         response: { 200: valueListSchema },
       },
     },
-    ({ assistant, params, query }) =>
-      listValues(assistant, params.metric, query),
+    ({ assistant, params, query }) => listValues(assistant, params.id, query),
   );
 
   app.get(
@@ -110,19 +110,19 @@ export function registerRestRoutes(app: App): void {
   );
 
   app.post(
-    '/assistant/metrics/:metric/entries',
+    '/assistant/metrics/:id/entries',
     {
       onRequest: requireScope('write'),
       schema: {
         ...OPEN_API_FIELDS,
         operationId: 'addEntry',
         summary: 'Add an entry to a metric',
-        params: metricReferenceSchema,
+        params: metricParamsSchema,
         body: entryRequestSchema,
         response: { 201: addedEntrySchema },
       },
     },
     async ({ assistant, params, body }, reply) =>
-      reply.code(201).send(await addEntry(assistant, params.metric, body)),
+      reply.code(201).send(await addEntry(assistant, params.id, body)),
   );
 }

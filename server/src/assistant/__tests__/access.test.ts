@@ -1,4 +1,8 @@
-import { buildEntry } from '../../../../test/builders';
+import {
+  buildEntry,
+  buildMetric,
+  buildMilestone,
+} from '../../../../test/builders';
 import { createAssistantFixture } from '../../../../test/server/assistantFixture';
 import {
   startTestServer,
@@ -92,6 +96,32 @@ it.each([
     body: { code: 'insufficient_scope' },
   });
 });
+
+it.each([
+  ['wei', { value: 1 }],
+  ['weight', { value: 1, unit: 'km' }],
+  ['weight', { value: 1, recordedAt: '2030-01-01' }],
+])(
+  'reveals no values to a write-only token in the error for "%s" with %j',
+  async (metric, request) => {
+    const path = `/assistant/metrics/${metric}/entries`;
+    const withoutValues = await createAssistantFixture(server, {
+      scopes: ['write'],
+    });
+    const withValues = await createAssistantFixture(server, {
+      scopes: ['write'],
+      metrics: [buildMetric({ rangeMin: 70, rangeMax: 75 })],
+      milestones: [buildMilestone()],
+      entries: [buildEntry()],
+    });
+
+    const { body } = await withValues.assistant.post(path, request);
+
+    expect(body).toEqual(
+      (await withoutValues.assistant.post(path, request)).body,
+    );
+  },
+);
 
 it('answers a read-only token that adds an entry with 403', async () => {
   const { assistant } = await createAssistantFixture(server, {

@@ -75,7 +75,8 @@ it('tells a write-only token only its own value', async () => {
 
 it.each([
   ['2026-07-01T18:00', '2026-07-01T16:00:00.000Z', 120],
-  ['2026-03-20T18:00:00', '2026-03-20T17:00:00.000Z', 60],
+  ['2026-03-20T18:00:45', '2026-03-20T17:00:45.000Z', 60],
+  ['2026-03-20T18:00+02:00', '2026-03-20T16:00:00.000Z', 60],
   ['2026-03-20T18:00:00-05:00', '2026-03-20T23:00:00.000Z', 60],
   ['2026-03-20T18:00:00Z', '2026-03-20T18:00:00.000Z', 60],
   ['2027-01-08', '2027-01-08T11:00:00.000Z', 60],
@@ -96,12 +97,17 @@ it.each([
   },
 );
 
-it("converts a value to the metric's unit", async () => {
-  const { assistant, pullEntries } = await createAssistantFixture(server);
+it.each([
+  ['lb', 'kg', 45.359237],
+  ['steps', '', 100],
+])('stores 100 %s for the unit "%s" as %d', async (unit, metricUnit, value) => {
+  const { assistant, pullEntries } = await createAssistantFixture(server, {
+    metrics: [buildMetric({ unit: metricUnit })],
+  });
 
-  await assistant.post(ENTRIES_PATH, { value: 100, unit: 'lb' });
+  await assistant.post(ENTRIES_PATH, { value: 100, unit });
 
-  expect(await pullEntries()).toMatchObject([{ value: 45.359237 }]);
+  expect(await pullEntries()).toMatchObject([{ value }]);
 });
 
 it.each([
@@ -109,11 +115,11 @@ it.each([
   ['value: Too big', { value: 1e15 }],
   ['value: Too big', { value: 9e14, unit: 'st' }],
   ['note: Too big', { note: 'x'.repeat(501) }],
-  ['unit: Expected one of ["kg","lb","st"]', { unit: 'lbs' }],
+  ['unit: "lbs" is not one of ["kg","lb","st"]', { unit: 'lbs' }],
   ['recordedAt: Expected a date (2026-03-20)', { recordedAt: 'yesterday' }],
   ['recordedAt: Year must be from 1900', { recordedAt: '1899-12-31T12:00' }],
   ['Today is 2027-01-09 in UTC', { recordedAt: '2027-01-11' }],
-  ['Unrecognized key: "date"', { date: '2027-01-08' }],
+  ['"date". The fields are: value, unit, recordedAt', { date: '2027-01-08' }],
 ])('refuses an invalid entry with: %s', async (message, overrides) => {
   const { assistant } = await createAssistantFixture(server);
 

@@ -125,6 +125,22 @@ it("answers a tool outside the token's scopes with 403", async () => {
   });
 });
 
+describe.each([null, ''])('%j in place of an omitted field', blank => {
+  it.each([
+    ['list_metrics', { query: blank, dashboardId: blank, offset: blank }],
+    ['list_values', { metric: 'weight', startDate: blank, endDate: blank }],
+    ['add_entry', { metric: 'weight', value: 74.2, recordedAt: blank }],
+    ['add_entry', { metric: 'weight', value: 74.2, idempotencyKey: blank }],
+  ])('is accepted by %s with %j', async (name, input) => {
+    const { connectMcp } = await createAssistantFixture(server);
+    const client = await connectMcp();
+
+    const result = await client.callTool({ name, arguments: input });
+
+    expect(result).not.toHaveProperty('isError');
+  });
+});
+
 it.each([
   [{ metric: 'Gewicht', value: 74.2 }, '"name":"Weight"'],
   [

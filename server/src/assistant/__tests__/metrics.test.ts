@@ -87,7 +87,7 @@ describe('the metric list', () => {
     const { assistant } = await createAssistantFixture(server);
 
     const { body } = await assistant.get(
-      `/assistant/metrics?dashboardId=${MONEY.id}`,
+      '/assistant/metrics?dashboardId=Fitness',
     );
 
     expect(body.code).toBe('dashboard_not_found');
@@ -197,7 +197,7 @@ describe('one metric', () => {
 it('documents the endpoints with the assistant token in OpenAPI', async () => {
   const { body } = await server.client.get('/openapi.json');
 
-  expect(body.paths['/assistant/metrics/{metric}/entries'].post).toMatchObject({
+  expect(body.paths['/assistant/metrics/{id}/entries'].post).toMatchObject({
     operationId: 'addEntry',
     security: [{ assistantToken: [] }],
   });

@@ -33,14 +33,17 @@ it('returns the recorded days of the period, both ends included', async () => {
   ]);
 });
 
-it('defaults to the last 30 days', async () => {
-  const { assistant } = await createAssistantFixture(server);
+it.each(['', '?startDate=&endDate='])(
+  'defaults to the last 30 days with the query "%s"',
+  async query => {
+    const { assistant } = await createAssistantFixture(server);
 
-  expect((await assistant.get(VALUES_PATH)).body).toMatchObject({
-    startDate: '2026-12-11',
-    endDate: '2027-01-09',
-  });
-});
+    expect((await assistant.get(VALUES_PATH + query)).body).toMatchObject({
+      startDate: '2026-12-11',
+      endDate: '2027-01-09',
+    });
+  },
+);
 
 it('has the statistics of the values', async () => {
   const { assistant } = await createAssistantFixture(server, {
@@ -120,7 +123,11 @@ it.each([
     'startDate (2027-02-01) must not be after endDate (2027-01-09). Today is 2027-01-09.',
   ],
   ['startDate=2026-02-30', 'startDate: Invalid ISO date'],
-  ['from=2027-01-01', 'querystring: Unrecognized key: "from"'],
+  ['endDate=2027-01-01T00:00Z', 'endDate: Expected YYYY-MM-DD, without a time'],
+  [
+    'from=2027-01-01',
+    'querystring: Unknown field "from". The fields are: startDate, endDate',
+  ],
 ])('refuses %s', async (query, message) => {
   const { assistant } = await createAssistantFixture(server);
 

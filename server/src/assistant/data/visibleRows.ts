@@ -32,7 +32,7 @@ function getDashboard(dashboards: Dashboard[], dashboardId: string): Dashboard {
   if (!dashboard) {
     throw createHttpError(
       'dashboard_not_found',
-      `dashboardId: No dashboard has id ${dashboardId}. List the dashboards, or omit dashboardId.`,
+      `dashboardId: No dashboard has the id "${dashboardId}". List the dashboards for their ids, or omit dashboardId.`,
     );
   }
   return dashboard;
@@ -41,7 +41,7 @@ function getDashboard(dashboards: Dashboard[], dashboardId: string): Dashboard {
 /** Returns the metrics of one dashboard or of all, in the app's order. */
 export async function loadMetrics(
   context: AssistantContext,
-  dashboardId?: string,
+  dashboardId: string | null = null,
 ): Promise<VisibleMetric[]> {
   const allDashboards = await loadDashboards(context);
   const dashboards = dashboardId

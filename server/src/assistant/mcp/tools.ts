@@ -1,23 +1,23 @@
 import type { AssistantScope } from '@rangeline/core';
-import type { z } from 'zod';
-import type { AssistantContext } from '../AssistantContext';
-import { DEFAULT_PERIOD_DAYS, MAX_VALUE_COUNT, PAGE_SIZE } from '../limits';
-import {
-  dashboardFilterSchema,
-  entryRequestSchema,
-  metricFilterSchema,
-  metricReferenceSchema,
-  pageRequestSchema,
-  periodRequestSchema,
-} from '../schemas/requests';
 import {
   addedEntrySchema,
+  dashboardFilterSchema,
   dashboardListSchema,
+  DEFAULT_PERIOD_DAYS,
+  entryToolInputSchema,
   insightListSchema,
+  MAX_VALUE_COUNT,
   metricDetailSchema,
+  metricFilterSchema,
   metricListSchema,
+  metricToolInputSchema,
+  PAGE_SIZE,
+  pageRequestSchema,
+  periodToolInputSchema,
   valueListSchema,
-} from '../schemas/responses';
+} from '@rangeline/core/assistant';
+import type { z } from 'zod';
+import type { AssistantContext } from '../AssistantContext';
 import {
   addEntry,
   getMetric,
@@ -27,7 +27,7 @@ import {
   listValues,
 } from '../service';
 
-export interface Tool<Input = unknown, Output = unknown> {
+interface Tool<Input = unknown, Output = unknown> {
   name: string;
   title: string;
   description: string;
@@ -48,7 +48,7 @@ export const TOOLS = [
     title: 'Get a metric',
     description: `Answers "how is X going?" in one call: a metric's current value, target range status, weekly trend, streak, milestones and the daily values of the last ${DEFAULT_PERIOD_DAYS} days. Pass the name that the user said, without listing first: a unique part of a name works, and an unknown name returns the metrics to choose from.`,
     scope: 'read',
-    inputSchema: metricReferenceSchema,
+    inputSchema: metricToolInputSchema,
     outputSchema: metricDetailSchema,
     handleCall: (context, { metric }) => getMetric(context, metric),
   }),
@@ -66,7 +66,7 @@ export const TOOLS = [
     title: 'List daily values',
     description: `Lists a metric's daily values for any period, with their minimum, maximum, average and sum. It returns one value for each day that has entries, and at most the newest ${MAX_VALUE_COUNT}.`,
     scope: 'read',
-    inputSchema: metricReferenceSchema.extend(periodRequestSchema.shape),
+    inputSchema: periodToolInputSchema,
     outputSchema: valueListSchema,
     handleCall: (context, { metric, ...period }) =>
       listValues(context, metric, period),
@@ -97,7 +97,7 @@ export const TOOLS = [
     description:
       "Logs one value that the user asked to record, on all their devices. Pass the metric's whole name or its id, without listing first: an unknown or ambiguous name adds nothing and returns the metrics to choose from. Only the user can edit or delete an entry, in the app, so do not log a second value to correct one.",
     scope: 'write',
-    inputSchema: metricReferenceSchema.extend(entryRequestSchema.shape),
+    inputSchema: entryToolInputSchema,
     outputSchema: addedEntrySchema,
     handleCall: (context, { metric, ...entry }) =>
       addEntry(context, metric, entry),

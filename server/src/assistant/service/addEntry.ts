@@ -1,12 +1,14 @@
 import { getEntryDate, type Entry } from '@rangeline/core';
+import type {
+  AddedEntry,
+  EntryRequest,
+  MetricView,
+} from '@rangeline/core/assistant';
 import { withAccountLock } from '../../account/accountLock';
 import { writeRows } from '../../sync/writeRows';
 import type { AssistantContext } from '../AssistantContext';
 import { loadHistories } from '../data/histories';
 import { loadMetrics, type VisibleMetric } from '../data/visibleRows';
-import type { EntryRequest } from '../schemas/requests';
-import type { AddedEntry } from '../schemas/responses';
-import type { MetricView } from '../schemas/views';
 import { assertTokenNotRevoked } from '../tokens/tokenUse';
 import { createEntry } from './createEntry';
 import { createMetricLabel, createMetricView } from './createViews';

@@ -10,11 +10,13 @@ import {
   type Entry,
   type Metric,
 } from '@rangeline/core';
+import type { EntryRequest } from '@rangeline/core/assistant';
+import { addSeconds } from 'date-fns';
 import { createHttpError } from '../../http/HttpError';
 import type { AssistantContext } from '../AssistantContext';
-import type { EntryRequest } from '../schemas/requests';
 
 const DEFAULT_TIME = '12:00';
+const UTC_OFFSET_SUFFIX = /(Z|[+-]\d{2}:\d{2})$/;
 
 function resolveRecordedAt(
   { now, timeZone, currentDate }: AssistantContext,
@@ -23,29 +25,28 @@ function resolveRecordedAt(
   if (!recordedAt || recordedAt === currentDate) {
     return now;
   }
-  // The request's schema has normalized a time with an offset to UTC.
-  if (recordedAt.endsWith('Z')) {
+  if (UTC_OFFSET_SUFFIX.test(recordedAt)) {
     return new Date(recordedAt);
   }
   const [date, time = DEFAULT_TIME] = recordedAt.split('T');
-  return resolveInstant(
-    { date, time: time.slice(0, 'HH:mm'.length) },
-    timeZone,
-  );
+  const [hour, minute, second = 0] = time.split(':');
+  const instant = resolveInstant({ date, time: `${hour}:${minute}` }, timeZone);
+  return addSeconds(instant, Number(second));
 }
 
 function convertToMetricUnit(
   metric: Metric,
   { value, unit }: EntryRequest,
 ): number {
-  if (!unit) {
+  // A metric without a unit is a count, for which an assistant passes a noun such as "steps".
+  if (!unit || !metric.unit) {
     return value;
   }
   const units = getCompatibleUnits(metric.unit);
   if (!units.includes(unit)) {
     throw createHttpError(
       'invalid_request',
-      `unit: Expected one of ${JSON.stringify(units)}, received "${unit}". Omit unit if value is in the metric's unit, "${metric.unit}".`,
+      `unit: "${unit}" is not one of ${JSON.stringify(units)}. Convert value to the metric's unit, "${metric.unit}", if necessary, and omit unit.`,
     );
   }
   return convertValue(value, unit, metric.unit);

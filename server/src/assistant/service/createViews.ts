@@ -7,13 +7,13 @@ import {
   type Milestone,
   type MilestoneProgress,
 } from '@rangeline/core';
-import type { MetricHistory } from '../data/histories';
 import type {
   InsightView,
   MetricLabel,
   MetricView,
   MilestoneView,
-} from '../schemas/views';
+} from '@rangeline/core/assistant';
+import type { MetricHistory } from '../data/histories';
 
 export function createMetricLabel({
   id,

@@ -5,6 +5,11 @@ import {
   shiftDate,
   type Metric,
 } from '@rangeline/core';
+import {
+  DEFAULT_PERIOD_DAYS,
+  MAX_MILESTONE_COUNT,
+  type MetricDetail,
+} from '@rangeline/core/assistant';
 import type { AssistantContext } from '../AssistantContext';
 import { loadDailyValues } from '../data/entryQueries';
 import {
@@ -13,8 +18,6 @@ import {
   loadHistories,
 } from '../data/histories';
 import { loadMetrics, loadMilestones } from '../data/visibleRows';
-import { DEFAULT_PERIOD_DAYS, MAX_MILESTONE_COUNT } from '../limits';
-import type { MetricDetail } from '../schemas/responses';
 import { createMetricView, createMilestoneView } from './createViews';
 import { getMatchingMetric } from './metricLookup';
 

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import type { Entry } from '@rangeline/core';
+import type { EntryRequest } from '@rangeline/core/assistant';
 import type { DatabaseTransaction } from '../../database/database';
 import { createHttpError } from '../../http/HttpError';
-import type { EntryRequest } from '../schemas/requests';
 
 function hashRequest({ value, unit, recordedAt, note }: EntryRequest): string {
   return createHash('sha256')

@@ -1,7 +1,6 @@
+import type { DashboardList, PageRequest } from '@rangeline/core/assistant';
 import type { AssistantContext } from '../AssistantContext';
 import { loadDashboards, loadMetrics } from '../data/visibleRows';
-import type { PageRequest } from '../schemas/requests';
-import type { DashboardList } from '../schemas/responses';
 import { selectPage } from './pagination';
 
 export async function listDashboards(

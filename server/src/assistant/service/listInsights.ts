@@ -3,6 +3,7 @@ import {
   groupByKey,
   type InsightSource,
 } from '@rangeline/core';
+import type { DashboardFilter, InsightList } from '@rangeline/core/assistant';
 import type { AssistantContext } from '../AssistantContext';
 import {
   extendHistories,
@@ -14,8 +15,6 @@ import {
   loadMilestones,
   type VisibleMetric,
 } from '../data/visibleRows';
-import type { DashboardFilter } from '../schemas/requests';
-import type { InsightList } from '../schemas/responses';
 import { createInsightView } from './createViews';
 import { selectPage } from './pagination';
 

@@ -1,9 +1,8 @@
 import { searchMetrics } from '@rangeline/core';
+import type { MetricFilter, MetricList } from '@rangeline/core/assistant';
 import type { AssistantContext } from '../AssistantContext';
 import { loadHistories } from '../data/histories';
 import { loadMetrics } from '../data/visibleRows';
-import type { MetricFilter } from '../schemas/requests';
-import type { MetricList } from '../schemas/responses';
 import { createMetricView } from './createViews';
 import { selectPage } from './pagination';
 
@@ -12,8 +11,9 @@ export async function listMetrics(
   { dashboardId, query, offset }: MetricFilter,
 ): Promise<MetricList> {
   const { currentDate } = context;
-  const metrics = searchMetrics(await loadMetrics(context, dashboardId), query);
-  const { items, pageInfo } = selectPage(metrics, offset);
+  const metrics = await loadMetrics(context, dashboardId);
+  const matches = searchMetrics(metrics, query ?? '');
+  const { items, pageInfo } = selectPage(matches, offset);
   const histories = await loadHistories(context, items);
   return {
     ...pageInfo,

@@ -8,13 +8,16 @@ import {
   type LocalDate,
   type Metric,
 } from '@rangeline/core';
+import {
+  DEFAULT_PERIOD_DAYS,
+  MAX_VALUE_COUNT,
+  type PeriodRequest,
+  type ValueList,
+} from '@rangeline/core/assistant';
 import { createHttpError } from '../../http/HttpError';
 import type { AssistantContext } from '../AssistantContext';
 import { loadDailyValues } from '../data/entryQueries';
 import { loadMetrics } from '../data/visibleRows';
-import { DEFAULT_PERIOD_DAYS, MAX_VALUE_COUNT } from '../limits';
-import type { PeriodRequest } from '../schemas/requests';
-import type { ValueList } from '../schemas/responses';
 import { createMetricLabel } from './createViews';
 import { getMatchingMetric } from './metricLookup';
 

@@ -1,7 +1,7 @@
 import { searchMetrics } from '@rangeline/core';
+import { MAX_SUGGESTION_COUNT } from '@rangeline/core/assistant';
 import { createHttpError } from '../../http/HttpError';
 import type { VisibleMetric } from '../data/visibleRows';
-import { MAX_SUGGESTION_COUNT } from '../limits';
 
 const nameCollator = new Intl.Collator('en', { sensitivity: 'base' });
 

@@ -1,5 +1,4 @@
-import { PAGE_SIZE } from '../limits';
-import type { PageInfo } from '../schemas/responses';
+import { PAGE_SIZE, type PageInfo } from '@rangeline/core/assistant';
 
 export function selectPage<Item>(
   allItems: Item[],

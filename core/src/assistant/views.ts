@@ -1,9 +1,6 @@
-import {
-  aggregationSchema,
-  MAX_STREAK_DAYS,
-  metricSchema,
-} from '@rangeline/core';
 import { z } from 'zod';
+import { MAX_STREAK_DAYS } from '../rules/streak';
+import { aggregationSchema, metricSchema } from '../schemas/metric';
 
 // Ids and dates are plain strings, because their patterns would fill an assistant's context.
 

@@ -3,7 +3,7 @@ import {
   DEFAULT_PERIOD_DAYS,
   MAX_MILESTONE_COUNT,
   MAX_VALUE_COUNT,
-} from '../limits';
+} from './limits';
 import {
   dailyValueSchema,
   insightViewSchema,
@@ -95,7 +95,7 @@ export const addedEntrySchema = z.object({
   isDuplicate: z
     .boolean()
     .describe(
-      'True if an earlier call with this idempotencyKey added the entry.',
+      'True if an earlier call with this idempotencyKey added the entry, and this call added nothing. Unless it was a retry, call again with a new key.',
     ),
   summary: metricViewSchema
     .nullable()
