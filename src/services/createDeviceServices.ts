@@ -34,7 +34,7 @@ export function createDeviceServices(platform: Platform): DeviceServices {
   );
   const entryStorage = createJsonStorage(storage.entries, reportUnreadableData);
   const repositories = createRepositories(recordStorage, entryStorage);
-  const syncQueue = createSyncQueue(recordStorage);
+  const syncQueue = createSyncQueue(recordStorage, repositories);
   const preferences = createPreferences(recordStorage);
   const calendar = createCalendar(platform);
   return {

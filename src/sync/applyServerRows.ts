@@ -5,7 +5,7 @@ import {
   type SyncedRow,
 } from '@rangeline/core';
 import type { CycleContext } from './cycleContext';
-import { findRows, getRowKeys } from './rowLookup';
+import { filterKeys, findRows, getRowKeys } from './rowLookup';
 
 function isEqualRow<Row extends SyncedRow>(left: Row, right: Row): boolean {
   const fields = Object.keys(left) as (keyof Row)[];
@@ -17,8 +17,10 @@ export function applyServerRows(
   { repositories, syncQueue, tracker }: CycleContext,
   serverRows: RowSet,
 ): void {
-  const localRows = findRows(repositories, getRowKeys(serverRows));
-  const acceptedIds: string[] = [];
+  const keys = getRowKeys(serverRows);
+  const localRows = findRows(repositories, keys);
+  const queuedIds = syncQueue.findQueuedIds(keys);
+  const localWinnerIds = new Set<string>();
 
   function selectChangedRows<Row extends SyncedRow>(
     rows: Row[],
@@ -28,14 +30,10 @@ export function applyServerRows(
     const changedRows: Row[] = [];
     for (const row of rows) {
       const localRow = localRowsById.get(row.id);
-      if (
-        localRow &&
-        syncQueue.isQueued(row.id) &&
-        winsConflict(localRow, row)
-      ) {
+      if (localRow && queuedIds.has(row.id) && winsConflict(localRow, row)) {
+        localWinnerIds.add(row.id);
         continue;
       }
-      acceptedIds.push(row.id);
       // Every pushed row comes back in a pull, and must not re-render its screens.
       if (!localRow || !isEqualRow(row, localRow)) {
         changedRows.push(row);
@@ -54,5 +52,5 @@ export function applyServerRows(
     tracker.storeRows(changedRows);
   }
   // Dequeue after storing, so that a kill in between pushes the losing row and gets the winner again.
-  syncQueue.dequeueRows(acceptedIds);
+  syncQueue.dequeueRows(filterKeys(keys, id => !localWinnerIds.has(id)));
 }

@@ -2,7 +2,7 @@ import { isLive, type Entry, type Metric } from '@rangeline/core';
 import { selectTrackedMetric } from '../store/tracker';
 import { yieldToUi, type CycleContext } from './cycleContext';
 
-const ENTRIES_BETWEEN_YIELDS = 2000;
+const ENTRIES_BETWEEN_YIELDS = 5000;
 
 function queueDashboardsAndMetrics({
   repositories,
@@ -27,12 +27,11 @@ async function queueHistory(
   { repositories, syncQueue, signal }: CycleContext,
   metric: Metric,
 ): Promise<void> {
-  let entries: Entry[] = [];
+  const entries: Entry[] = [];
   for (const month of repositories.entries.listMonths(metric.id)) {
-    entries = entries.concat(repositories.entries.readMonth(metric.id, month));
+    entries.push(...repositories.entries.readMonth(metric.id, month));
     if (entries.length >= ENTRIES_BETWEEN_YIELDS) {
-      syncQueue.enqueueRows({ entries });
-      entries = [];
+      syncQueue.enqueueRows({ entries: entries.splice(0) });
       await yieldToUi(signal);
     }
   }

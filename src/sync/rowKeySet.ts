@@ -1,139 +1,112 @@
-import { TABLE_NAMES, type TableName } from '@rangeline/core';
 import { z } from 'zod';
 import type { JsonStorage } from '../storage/jsonStorage';
+import { sortParentsFirst, type Partition, type RowKeys } from './rowLookup';
 
-const SEGMENT_PREFIX = 'syncQueue/segments/';
-const MAX_SEGMENT_SIZE = 500;
+const countSchema = z.int().positive();
+// One comma-separated string, which is faster to validate than an array.
+const idsSchema = z.string().transform(text => text.split(','));
 
-/** Identifies rows of one table. Entries are stored by metric, so only they have a `metricId`. */
-export interface RowKeys {
-  table: TableName;
-  metricId?: string;
-  ids: string[];
-}
-
-const segmentSchema = z.object({
-  table: z.enum(TABLE_NAMES),
-  metricId: z.string().optional(),
-  // One comma-separated string, so that start-up does not validate each id.
-  ids: z.string().transform(text => text.split(',')),
-});
-
-/** A durable set of row keys. It is stored in bounded segments, so a write never grows with the set. */
+/** A durable set of row keys. Launch reads only each partition's count; its ids load on demand. */
 export interface RowKeySet {
   getSize(): number;
-  hasId(id: string): boolean;
   /** Returns at most `limit` ids, parents first. */
-  listKeys(isIncluded: (id: string) => boolean, limit: number): RowKeys[];
-  hasUnreadableSegment(): boolean;
-  addKeys(keys: RowKeys): void;
-  removeIds(ids: Set<string>): void;
+  listKeys(limit: number): RowKeys[];
+  /** Returns those of `keys` that are in the set. */
+  intersectKeys(keys: RowKeys[]): RowKeys[];
+  addKeys(keys: RowKeys[]): void;
+  removeKeys(keys: RowKeys[]): void;
   clearKeys(): void;
 }
 
-function compareParentsFirst(left: RowKeys, right: RowKeys): number {
-  return TABLE_NAMES.indexOf(left.table) - TABLE_NAMES.indexOf(right.table);
-}
+/** `listAllIds` replaces a partition's unreadable ids, which could have been any of them. */
+export function createRowKeySet(
+  storage: JsonStorage,
+  name: string,
+  listAllIds: (partition: Partition) => string[],
+): RowKeySet {
+  const idsPrefix = `${name}/ids/`;
+  const countPrefix = `${name}/count/`;
+  const countsByPartition = new Map<Partition, number>();
+  const idsByPartition = new Map<Partition, Set<string>>();
 
-export function createRowKeySet(storage: JsonStorage): RowKeySet {
-  const segmentsByIndex = new Map<number, RowKeys>();
-  const segmentIndexesById = new Map<string, number>();
-  let nextIndex = 0;
-  let hasUnreadableSegment = false;
-
-  function cacheSegment(index: number, segment: RowKeys): void {
-    segmentsByIndex.set(index, segment);
-    segment.ids.forEach(id => segmentIndexesById.set(id, index));
+  function loadIds(partition: Partition): string[] {
+    const key = idsPrefix + partition;
+    const ids = storage.readValue(key, idsSchema) ?? [];
+    return storage.isUnreadable(key) ? listAllIds(partition) : ids;
   }
 
-  function writeSegment(index: number, segment: RowKeys): void {
-    if (segment.ids.length === 0) {
-      storage.removeValue(SEGMENT_PREFIX + index);
-      segmentsByIndex.delete(index);
-    } else {
-      storage.writeValue(SEGMENT_PREFIX + index, {
-        ...segment,
-        ids: segment.ids.join(','),
-      });
-      cacheSegment(index, segment);
+  function cacheIds(partition: Partition, ids: Set<string>): void {
+    idsByPartition.set(partition, ids);
+    countsByPartition.set(partition, ids.size);
+  }
+
+  function getIds(partition: Partition): Set<string> {
+    const ids = idsByPartition.get(partition) ?? new Set(loadIds(partition));
+    cacheIds(partition, ids);
+    return ids;
+  }
+
+  function writeIds(partition: Partition, ids: Set<string>): void {
+    // The count is absent while the ids change, so a kill cannot leave it wrong.
+    storage.removeValue(countPrefix + partition);
+    if (ids.size === 0) {
+      storage.removeValue(idsPrefix + partition);
+      cacheIds(partition, ids);
+      return;
     }
+    storage.writeValue(idsPrefix + partition, [...ids].join(','));
+    cacheIds(partition, ids);
+    storage.writeValue(countPrefix + partition, ids.size);
   }
 
-  function findSegmentWithCapacity({
-    table,
-    metricId,
-  }: RowKeys): [number, RowKeys] {
-    const existingSegment = [...segmentsByIndex].find(
-      ([, segment]) =>
-        segment.table === table &&
-        segment.metricId === metricId &&
-        segment.ids.length < MAX_SEGMENT_SIZE,
-    );
-    return existingSegment ?? [nextIndex++, { table, metricId, ids: [] }];
-  }
-
-  for (const key of storage.listKeys(SEGMENT_PREFIX)) {
-    const index = Number(key.slice(SEGMENT_PREFIX.length));
-    const segment = storage.readValue(key, segmentSchema);
-    nextIndex = Math.max(nextIndex, index + 1);
-    if (segment) {
-      cacheSegment(index, segment);
-    } else {
-      hasUnreadableSegment = true;
-    }
+  for (const key of storage.listKeys(idsPrefix)) {
+    const partition = key.slice(idsPrefix.length);
+    const count = storage.readValue(countPrefix + partition, countSchema);
+    countsByPartition.set(partition, count ?? getIds(partition).size);
   }
 
   return {
-    getSize: () => segmentIndexesById.size,
-    hasId: id => segmentIndexesById.has(id),
-    listKeys(isIncluded, limit) {
+    getSize: () =>
+      [...countsByPartition.values()].reduce((sum, count) => sum + count, 0),
+    listKeys(limit) {
       const keys: RowKeys[] = [];
       let remainingCount = limit;
-      for (const segment of [...segmentsByIndex.values()].sort(
-        compareParentsFirst,
-      )) {
-        const ids = segment.ids.filter(isIncluded).slice(0, remainingCount);
-        keys.push({ ...segment, ids });
-        remainingCount -= ids.length;
-        if (remainingCount === 0) {
-          break;
+      for (const partition of sortParentsFirst([...countsByPartition.keys()])) {
+        if (remainingCount > 0) {
+          const ids = [...getIds(partition)].slice(0, remainingCount);
+          keys.push({ partition, ids });
+          remainingCount -= ids.length;
         }
       }
       return keys;
     },
-    hasUnreadableSegment: () => hasUnreadableSegment,
+    intersectKeys: keys =>
+      keys.map(({ partition, ids }) => {
+        const storedIds = getIds(partition);
+        return { partition, ids: ids.filter(id => storedIds.has(id)) };
+      }),
     addKeys(keys) {
-      const newIds = [...new Set(keys.ids)].filter(
-        id => !segmentIndexesById.has(id),
-      );
-      while (newIds.length > 0) {
-        const [index, segment] = findSegmentWithCapacity(keys);
-        const addedIds = newIds.splice(
-          0,
-          MAX_SEGMENT_SIZE - segment.ids.length,
-        );
-        writeSegment(index, { ...segment, ids: [...segment.ids, ...addedIds] });
+      for (const { partition, ids } of keys) {
+        const storedIds = getIds(partition);
+        if (ids.some(id => !storedIds.has(id))) {
+          writeIds(partition, new Set([...storedIds, ...ids]));
+        }
       }
     },
-    removeIds(ids) {
-      const indexes = new Set([...ids].map(id => segmentIndexesById.get(id)));
-      for (const [index, segment] of segmentsByIndex) {
-        if (indexes.has(index)) {
-          writeSegment(index, {
-            ...segment,
-            ids: segment.ids.filter(id => !ids.has(id)),
-          });
-          segment.ids
-            .filter(id => ids.has(id))
-            .forEach(id => segmentIndexesById.delete(id));
+    removeKeys(keys) {
+      for (const { partition, ids } of keys) {
+        const storedIds = getIds(partition);
+        if (ids.some(id => storedIds.has(id))) {
+          const remainingIds = new Set(storedIds);
+          ids.forEach(id => remainingIds.delete(id));
+          writeIds(partition, remainingIds);
         }
       }
     },
     clearKeys() {
-      storage.listKeys(SEGMENT_PREFIX).forEach(storage.removeValue);
-      segmentsByIndex.clear();
-      segmentIndexesById.clear();
-      hasUnreadableSegment = false;
+      storage.listKeys(`${name}/`).forEach(storage.removeValue);
+      countsByPartition.clear();
+      idsByPartition.clear();
     },
   };
 }

@@ -4,12 +4,33 @@ import {
   type RowSet,
   type SyncedRow,
 } from '@rangeline/core';
-import type { RecordRepository } from '../storage/recordRepository';
 import type { Repositories } from '../storage/repositories';
-import type { RowKeys } from './rowKeySet';
 
-function listIds(rows: SyncedRow[] = []): string[] {
+const RECORD_TABLES = ['dashboards', 'metrics', 'milestones'] as const;
+
+/** Rows that are stored together: a table's name or, for entries, their metric's id. */
+export type Partition = string;
+
+export interface RowKeys {
+  partition: Partition;
+  ids: string[];
+}
+
+function isRecordTable(
+  partition: Partition,
+): partition is (typeof RECORD_TABLES)[number] {
+  return RECORD_TABLES.some(table => table === partition);
+}
+
+function listIds(rows: readonly SyncedRow[] = []): string[] {
   return rows.map(row => row.id);
+}
+
+export function sortParentsFirst(partitions: Partition[]): Partition[] {
+  return [
+    ...RECORD_TABLES.filter(table => partitions.includes(table)),
+    ...partitions.filter(partition => !isRecordTable(partition)),
+  ];
 }
 
 export function getRowKeys(rows: Partial<RowSet>): RowKeys[] {
@@ -17,42 +38,58 @@ export function getRowKeys(rows: Partial<RowSet>): RowKeys[] {
     rows.entries ?? [],
     entry => entry.metricId,
   );
-  const entryKeys = [...entriesByMetricId].map(
-    ([metricId, entries]): RowKeys => ({
-      table: 'entries',
-      metricId,
-      ids: listIds(entries),
-    }),
-  );
   return [
-    { table: 'dashboards', ids: listIds(rows.dashboards) },
-    { table: 'metrics', ids: listIds(rows.metrics) },
-    { table: 'milestones', ids: listIds(rows.milestones) },
-    ...entryKeys,
+    ...RECORD_TABLES.map(table => ({
+      partition: table,
+      ids: listIds(rows[table]),
+    })),
+    ...[...entriesByMetricId].map(([metricId, entries]) => ({
+      partition: metricId,
+      ids: listIds(entries),
+    })),
   ];
 }
 
-function findRecords<Row>(
-  repository: RecordRepository<Row>,
-  ids: string[],
-): Row[] {
-  return ids.flatMap(id => repository.findRow(id) ?? []);
+export function filterKeys(
+  keys: RowKeys[],
+  isIncluded: (id: string) => boolean,
+): RowKeys[] {
+  return keys.map(({ partition, ids }) => ({
+    partition,
+    ids: ids.filter(isIncluded),
+  }));
+}
+
+export function collectIds(keys: RowKeys[]): Set<string> {
+  return new Set(keys.flatMap(({ ids }) => ids));
+}
+
+export function listStoredIds(
+  repositories: Repositories,
+  partition: Partition,
+): string[] {
+  if (isRecordTable(partition)) {
+    return listIds(repositories[partition].listRows());
+  }
+  const { entries } = repositories;
+  return entries
+    .listMonths(partition)
+    .flatMap(month => listIds(entries.readMonth(partition, month)));
 }
 
 /** Returns the stored rows of `keys`, tombstones included, and skips keys without a row. */
 export function findRows(repositories: Repositories, keys: RowKeys[]): RowSet {
   const rows = createEmptyRowSet();
-  for (const { table, metricId, ids } of keys) {
-    if (metricId) {
-      rows.entries.push(
-        ...repositories.entries.findEntries(metricId, ids).values(),
+  for (const { partition, ids } of keys) {
+    if (isRecordTable(partition)) {
+      const tableRows: SyncedRow[] = rows[partition];
+      tableRows.push(
+        ...ids.flatMap(id => repositories[partition].findRow(id) ?? []),
       );
-    } else if (table === 'dashboards') {
-      rows.dashboards.push(...findRecords(repositories.dashboards, ids));
-    } else if (table === 'metrics') {
-      rows.metrics.push(...findRecords(repositories.metrics, ids));
     } else {
-      rows.milestones.push(...findRecords(repositories.milestones, ids));
+      rows.entries.push(
+        ...repositories.entries.findEntries(partition, ids).values(),
+      );
     }
   }
   return rows;

@@ -14,13 +14,9 @@ async function exchangeChanges(context: CycleContext): Promise<void> {
   await pullChanges(context);
 }
 
-/** Pushes and pulls everything. It starts over when the queue or the cursor cannot be trusted. */
+/** Pushes and pulls everything. It starts over when the server does not know the cursor. */
 export async function runSyncCycle(context: CycleContext): Promise<void> {
-  const { syncQueue, checkpoints, signal } = context;
-  if (syncQueue.hasLostRecords()) {
-    checkpoints.resetCheckpoint();
-    syncQueue.openQueue();
-  }
+  const { checkpoints, signal } = context;
   try {
     await exchangeChanges(context);
   } catch (error) {

@@ -1,14 +1,20 @@
 import { MAX_PUSH_ROW_COUNT } from '@rangeline/core';
-import { z } from 'zod';
 import { createEmitter } from '../platform/createEmitter';
 import type { Unsubscribe } from '../platform/Unsubscribe';
 import type { JsonStorage } from '../storage/jsonStorage';
+import type { Repositories } from '../storage/repositories';
 import type { ChangeQueue } from '../store/tracker';
-import { createRowKeySet, type RowKeys } from './rowKeySet';
-import { getRowKeys } from './rowLookup';
+import { createRowKeySet } from './rowKeySet';
+import {
+  collectIds,
+  filterKeys,
+  getRowKeys,
+  listStoredIds,
+  type Partition,
+  type RowKeys,
+} from './rowLookup';
 
 const IS_OPEN_KEY = 'syncQueue/isOpen';
-const REJECTED_IDS_KEY = 'syncQueue/rejectedIds';
 
 export interface QueueCounts {
   pendingCount: number;
@@ -19,15 +25,14 @@ export interface QueueCounts {
 /** The keys of the rows that must be pushed. It is closed, and ignores rows, while signed out. */
 export interface SyncQueue extends ChangeQueue {
   getCounts(): QueueCounts;
-  isQueued(id: string): boolean;
+  /** Returns the ids among `keys` that are pending or rejected. */
+  findQueuedIds(keys: RowKeys[]): Set<string>;
   listRejectedKeys(limit: number): RowKeys[];
-  /** Whether some queue records were unreadable, so that any row may be unsent. */
-  hasLostRecords(): boolean;
   /** Returns the keys of the next push, parents first. */
   beginBatch(): RowKeys[];
   /** Dequeues or rejects the batch's rows, except those that changed since `beginBatch`. */
   completeBatch(rejectedIds: Set<string | null>): void;
-  dequeueRows(ids: string[]): void;
+  dequeueRows(keys: RowKeys[]): void;
   retryRejectedRows(): void;
   /** Starts with an empty queue. */
   openQueue(): void;
@@ -35,76 +40,72 @@ export interface SyncQueue extends ChangeQueue {
   onEnqueue(listener: () => void): Unsubscribe;
 }
 
-export function createSyncQueue(storage: JsonStorage): SyncQueue {
-  const keySet = createRowKeySet(storage);
+export function createSyncQueue(
+  storage: JsonStorage,
+  repositories: Repositories,
+): SyncQueue {
+  const listAllIds = (partition: Partition): string[] =>
+    listStoredIds(repositories, partition);
+  // A key is added to one set before it is removed from the other, so a kill cannot lose it.
+  const pending = createRowKeySet(storage, 'syncQueue/pending', listAllIds);
+  const rejected = createRowKeySet(storage, 'syncQueue/rejected', listAllIds);
   const enqueueEvents = createEmitter();
   let isOpen = storage.listKeys(IS_OPEN_KEY).length > 0;
-  let rejectedIds = new Set(
-    storage
-      .readValue(REJECTED_IDS_KEY, z.array(z.string()))
-      ?.filter(keySet.hasId),
-  );
-  let unchangedBatchIds = new Set<string>();
+  let unchangedBatchKeys: RowKeys[] = [];
 
-  function writeRejectedIds(ids: string[]): void {
-    // Callers only add or only remove ids, so an equal size means no change.
-    if (ids.length !== rejectedIds.size) {
-      storage.writeValue(REJECTED_IDS_KEY, ids);
-      rejectedIds = new Set(ids);
+  function removeFromBatch(keys: RowKeys[]): void {
+    if (unchangedBatchKeys.length > 0) {
+      const ids = collectIds(keys);
+      unchangedBatchKeys = filterKeys(unchangedBatchKeys, id => !ids.has(id));
     }
   }
 
-  function clearRejections(ids: Set<string>): void {
-    writeRejectedIds([...rejectedIds].filter(id => !ids.has(id)));
-  }
-
-  function dequeueRows(ids: string[]): void {
-    const queuedIds = new Set(ids.filter(keySet.hasId));
-    clearRejections(queuedIds);
-    keySet.removeIds(queuedIds);
-  }
-
   function clearQueue(): void {
-    writeRejectedIds([]);
-    keySet.clearKeys();
-    unchangedBatchIds.clear();
+    pending.clearKeys();
+    rejected.clearKeys();
+    unchangedBatchKeys = [];
   }
 
   return {
     getCounts: () => ({
-      pendingCount: keySet.getSize() - rejectedIds.size,
-      rejectedCount: rejectedIds.size,
+      pendingCount: pending.getSize(),
+      rejectedCount: rejected.getSize(),
     }),
-    isQueued: keySet.hasId,
-    listRejectedKeys: limit =>
-      keySet.listKeys(id => rejectedIds.has(id), limit),
-    hasLostRecords: keySet.hasUnreadableSegment,
+    findQueuedIds: keys =>
+      collectIds([
+        ...pending.intersectKeys(keys),
+        ...rejected.intersectKeys(keys),
+      ]),
+    listRejectedKeys: rejected.listKeys,
     enqueueRows(rows) {
       if (!isOpen) {
         return;
       }
-      const rowKeys = getRowKeys(rows);
-      const ids = new Set(rowKeys.flatMap(keys => keys.ids));
-      rowKeys.forEach(keySet.addKeys);
-      clearRejections(ids);
-      ids.forEach(id => unchangedBatchIds.delete(id));
+      const keys = getRowKeys(rows);
+      pending.addKeys(keys);
+      rejected.removeKeys(keys);
+      removeFromBatch(keys);
       enqueueEvents.emit();
     },
     beginBatch() {
-      const batch = keySet.listKeys(
-        id => !rejectedIds.has(id),
-        MAX_PUSH_ROW_COUNT,
+      unchangedBatchKeys = pending.listKeys(MAX_PUSH_ROW_COUNT);
+      return unchangedBatchKeys;
+    },
+    completeBatch(rejectedIds) {
+      rejected.addKeys(
+        filterKeys(unchangedBatchKeys, id => rejectedIds.has(id)),
       );
-      unchangedBatchIds = new Set(batch.flatMap(keys => keys.ids));
-      return batch;
+      pending.removeKeys(unchangedBatchKeys);
+      unchangedBatchKeys = [];
     },
-    completeBatch(refusedIds) {
-      const ids = [...unchangedBatchIds];
-      dequeueRows(ids.filter(id => !refusedIds.has(id)));
-      writeRejectedIds([...rejectedIds, ...ids.filter(keySet.hasId)]);
+    dequeueRows(keys) {
+      pending.removeKeys(keys);
+      rejected.removeKeys(keys);
     },
-    dequeueRows,
-    retryRejectedRows: () => writeRejectedIds([]),
+    retryRejectedRows() {
+      pending.addKeys(rejected.listKeys(Infinity));
+      rejected.clearKeys();
+    },
     openQueue() {
       clearQueue();
       storage.writeValue(IS_OPEN_KEY, true);

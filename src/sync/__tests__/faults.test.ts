@@ -1,4 +1,4 @@
-import { buildEntry } from '../../../test/builders';
+import { buildEntry, METRIC_ID } from '../../../test/builders';
 import {
   addValue,
   createSyncFixture,
@@ -124,6 +124,23 @@ it.each([0, 1, 2, 3, 4, 5])(
   },
 );
 
+it.each([
+  { writeCount: 1, expectedCount: 1 },
+  { writeCount: 2, expectedCount: 2 },
+])(
+  'counts $expectedCount pending after a kill $writeCount writes into queueing a second value',
+  async ({ writeCount, expectedCount }) => {
+    const { device } = await createSyncFixture();
+    addValue(device, 74);
+    device.platform.storage.failAfterWrites(writeCount);
+
+    expect(() => addValue(device, 75)).toThrow('Injected storage failure');
+
+    const { sync } = launchDevice(device.platform);
+    expect(sync.store.getState().pendingCount).toBe(expectedCount);
+  },
+);
+
 it('drops a queue record whose row was never stored', async () => {
   const { device } = await createSyncFixture();
   device.syncQueue.enqueueRows({ entries: [buildEntry()] });
@@ -136,7 +153,10 @@ it('drops a queue record whose row was never stored', async () => {
 it('uploads an edit whose queue record became unreadable', async () => {
   const { device, account } = await createSyncFixture();
   addValue(device, 74);
-  device.platform.storage.records.setString('syncQueue/segments/0', '{"tab');
+  device.platform.storage.records.setString(
+    `syncQueue/pending/ids/${METRIC_ID}`,
+    '"0a1',
+  );
 
   await launchDevice(device.platform).sync.syncNow();
 
