@@ -11,8 +11,15 @@ export interface VersionRange {
 
 // Raw SQL, because Kysely's builder cannot type a query whose table is a type parameter.
 
-function listColumns(table: TableName): RawBuilder<unknown> {
-  return sql.join(getRowFields(table).map(field => sql.ref(field)));
+/** PostgreSQL formats the timestamps, because parsing them here is the slowest part of a pull. */
+function buildSelectList(table: TableName): RawBuilder<unknown> {
+  const columns = Object.entries(COLUMN_TYPES[table]).map(([field, type]) => {
+    const column = sql.ref(field);
+    return type === 'timestamptz'
+      ? sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as ${column}`
+      : column;
+  });
+  return sql.join(columns);
 }
 
 /**
@@ -28,7 +35,7 @@ export async function findRowsByIds<Table extends TableName>(
   const { rows } = await sql<TableRow<Table>>`
     select stored.* from unnest(${ids}::uuid[]) as requested_id
     cross join lateral (
-      select ${listColumns(table)} from ${sql.table(table)}
+      select ${buildSelectList(table)} from ${sql.table(table)}
       where account_id = ${accountId} and id = requested_id limit 1
     ) as stored
   `.execute(database);
@@ -42,7 +49,7 @@ export async function findRowsByVersion<Table extends TableName>(
   { sinceVersion, endVersion }: VersionRange,
 ): Promise<TableRow<Table>[]> {
   const { rows } = await sql<TableRow<Table>>`
-    select ${listColumns(table)} from ${sql.table(table)}
+    select ${buildSelectList(table)} from ${sql.table(table)}
     where account_id = ${accountId}
       and sync_version > ${sinceVersion} and sync_version <= ${endVersion}
     order by sync_version
@@ -62,7 +69,7 @@ export async function upsertRows<Table extends TableName>(
   previousVersion: number,
 ): Promise<void> {
   const fields = getRowFields(table);
-  const columns = listColumns(table);
+  const columns = sql.join(fields.map(field => sql.ref(field)));
   const columnArrays = fields.map(field => {
     const values = rows.map(row => row[field]);
     return sql`${values}::${sql.raw(COLUMN_TYPES[table][field])}[]`;
