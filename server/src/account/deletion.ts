@@ -44,12 +44,20 @@ export function deleteAccountData(
   });
 }
 
-/** Foreign keys cascade the deletion to everything that the account owns. */
+/** Foreign keys cascade the deletion to everything but the last sign-in code, which holds the email. */
 export function deleteAccount(
   dependencies: ServerDependencies,
   accountId: string,
 ): Promise<void> {
-  return deleteWithConnections(dependencies, accountId, transaction =>
-    transaction.deleteFrom('accounts').where('id', '=', accountId).execute(),
-  );
+  return deleteWithConnections(dependencies, accountId, async transaction => {
+    const { email } = await transaction
+      .deleteFrom('accounts')
+      .where('id', '=', accountId)
+      .returning('email')
+      .executeTakeFirstOrThrow();
+    await transaction
+      .deleteFrom('signInCodes')
+      .where('email', '=', email)
+      .execute();
+  });
 }

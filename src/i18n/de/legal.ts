@@ -20,7 +20,7 @@ export const legal: Translations['legal'] = {
       },
       {
         heading: 'Wenn das Abo endet',
-        body: 'Sync und Importe aus verbundenen Diensten enden, und KI-Assistenten verlieren ihren Zugriff. Alles auf deinem Gerät bleibt erhalten, und die kostenlosen Funktionen laufen weiter.',
+        body: 'Sync und Importe aus verbundenen Diensten enden, und KI-Assistenten verlieren ihren Zugriff. Alles auf deinem Gerät bleibt erhalten, und die kostenlosen Funktionen laufen weiter. Die Kopie in deinem Konto bleibt, bis du sie löschst.',
       },
       {
         heading: 'Deine Daten und dein Konto',
@@ -39,7 +39,7 @@ export const legal: Translations['legal'] = {
   privacy: {
     title: 'Datenschutz',
     summary:
-      'Ohne Konto erreichen uns keine deiner Daten. Rangeline enthält weder Werbung noch Nutzungsanalyse, und wir verkaufen deine Daten nie.',
+      'Deine Zahlen erreichen unseren Server nur, wenn du dich mit Rangeline Plus anmeldest. Rangeline enthält weder Werbung noch Nutzungsanalyse, und wir verkaufen deine Daten nie.',
     sections: [
       {
         heading: 'Auf deinem Gerät',
@@ -51,15 +51,15 @@ export const legal: Translations['legal'] = {
       },
       {
         heading: 'Mit einem Konto',
-        body: 'Wir speichern deine E-Mail-Adresse, um dir Anmeldecodes zu schicken, und deine Zeitzone. Mit Rangeline Plus speichern wir für den Sync auch deine Dashboards, Kennzahlen, Werte, Notizen und Meilensteine. Sie werden verschlüsselt übertragen, aber nicht Ende-zu-Ende, weil unser Server sie für verbundene Dienste und Assistenten lesen muss. Deine IP-Adresse dient dazu, Anfragen zu begrenzen. Unsere Protokolle enthalten keine deiner Werte.',
+        body: 'Wir speichern deine E-Mail-Adresse, um dir Anmeldecodes zu schicken, und deine Zeitzone. Mit Rangeline Plus speichern wir für den Sync auch deine Dashboards, Kennzahlen, Werte, Notizen und Meilensteine. Sie werden verschlüsselt übertragen, aber nicht Ende-zu-Ende, weil unser Server sie für verbundene Dienste und Assistenten lesen muss. Sie bleiben, bis du sie löschst, auch nach dem Abmelden oder dem Ende des Abos. Deine IP-Adresse dient dazu, Anmeldeversuche zu begrenzen. Unsere Protokolle enthalten keine deiner Werte.',
       },
       {
         heading: 'Käufe',
-        body: 'Apple oder Google wickelt die Zahlung ab, und wir sehen deine Zahlungsdaten nie. Wir speichern die Kennung des Kaufs und sein Ablaufdatum und fragen den Store, ob er noch aktiv ist.',
+        body: 'Apple oder Google wickelt die Zahlung ab, und wir sehen deine Zahlungsdaten nie. Sobald du dich anmeldest, speichern wir die Kennung des Kaufs, sein Ablaufdatum und ob er sich verlängert, und fragen den Store, ob er noch aktiv ist.',
       },
       {
         heading: 'Verbundene Dienste',
-        body: 'Wenn du einen Dienst verbindest, speichern wir seine Zugangsschlüssel verschlüsselt und rufen die Daten ab, die du verfolgen möchtest. Dein Passwort dort sehen wir nie, und wir senden ihm keine deiner Werte. Beim Trennen werden die Schlüssel entfernt; bereits importierte Werte bleiben.',
+        body: 'Wenn du einen Dienst verbindest, speichern wir seine Zugangsschlüssel verschlüsselt, dazu deine Kennung dort und eine Liste der letzten Importe, und rufen die Daten ab, die du verfolgen möchtest. Dein Passwort dort sehen wir nie, und wir senden ihm keine deiner Werte. Beim Trennen werden die Schlüssel entfernt; bereits importierte Werte bleiben.',
       },
       {
         heading: 'KI-Assistenten',
@@ -67,7 +67,11 @@ export const legal: Translations['legal'] = {
       },
       {
         heading: 'Export und Löschung',
-        body: 'In den Einstellungen kannst du deine Daten exportieren. Was du einzeln löschst, wird ausgeblendet und als gelöscht aufbewahrt, damit deine anderen Geräte davon erfahren. „Alle Daten löschen“ entfernt alles von diesem Gerät und, wenn du angemeldet bist, von unserem Server. Dort kannst du auch dein Konto und damit deine E-Mail-Adresse löschen. Deine anderen Geräte behalten ihre eigene Kopie.',
+        body: 'In den Einstellungen kannst du deine Daten exportieren. Werte, Kennzahlen oder Dashboards, die du einzeln löschst, werden nur ausgeblendet: Sie bleiben als gelöscht markiert gespeichert, damit deine anderen Geräte davon erfahren. „Alle Daten löschen“ entfernt alles von diesem Gerät. Bist du angemeldet, entfernt es auch deine synchronisierten Daten, Verbindungen und KI-Tokens von unserem Server. Deine anderen Geräte werden abgemeldet und behalten ihre eigene Kopie. Exporte, System-Backups und deine Gesundheits-App bleiben unberührt.',
+      },
+      {
+        heading: 'Dein Konto löschen',
+        body: 'Nach „Alle Daten löschen“ haben wir noch deine E-Mail-Adresse, deine Zeitzone und den Eintrag zu deinem Kauf. „Konto löschen“ entfernt auch diese. Keines von beiden kündigt ein Abo.',
       },
     ],
   },

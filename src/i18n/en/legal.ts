@@ -18,7 +18,7 @@ export const legal = {
       },
       {
         heading: 'When the subscription ends',
-        body: 'Sync and imports from connected services stop, and AI assistants lose their access. Everything on your device stays, and the free features keep working.',
+        body: 'Sync and imports from connected services stop, and AI assistants lose their access. Everything on your device stays, and the free features keep working. The copy in your account stays until you delete it.',
       },
       {
         heading: 'Your data and your account',
@@ -37,7 +37,7 @@ export const legal = {
   privacy: {
     title: 'Privacy',
     summary:
-      'Without an account, none of your data reaches us. Rangeline has no ads and no analytics, and we never sell your data.',
+      'Your numbers reach our server only if you sign in with Rangeline Plus. Rangeline has no ads and no analytics, and we never sell your data.',
     sections: [
       {
         heading: 'On your device',
@@ -49,15 +49,15 @@ export const legal = {
       },
       {
         heading: 'With an account',
-        body: 'We store your email address, to send you sign-in codes, and your time zone. With Rangeline Plus we also store your dashboards, metrics, values, notes and milestones, to sync them. They are encrypted in transit, but not end to end, because our server has to read them for connected services and assistants. Your IP address is used to limit requests. Our logs contain none of your values.',
+        body: 'We store your email address, to send you sign-in codes, and your time zone. With Rangeline Plus we also store your dashboards, metrics, values, notes and milestones, to sync them. They are encrypted in transit, but not end to end, because our server has to read them for connected services and assistants. They stay until you delete them, also after you sign out or your subscription ends. Your IP address is used to limit sign-in attempts. Our logs contain none of your values.',
       },
       {
         heading: 'Purchases',
-        body: 'Apple or Google handles the payment, and we never see your payment details. We store the purchase’s identifier and its expiry, and ask the store whether it is still active.',
+        body: 'Apple or Google handles the payment, and we never see your payment details. Once you sign in, we store the purchase’s identifier, its expiry and whether it renews, and ask the store whether it is still active.',
       },
       {
         heading: 'Connected services',
-        body: 'When you connect a service, we store its access keys in encrypted form and fetch the data you choose to track. We never see your password for it, and send it none of your values. Disconnecting removes the keys; values that were already imported stay.',
+        body: 'When you connect a service, we store its access keys in encrypted form, your identifier there and a list of recent imports, and fetch the data you choose to track. We never see your password for it, and send it none of your values. Disconnecting removes the keys; values that were already imported stay.',
       },
       {
         heading: 'AI assistants',
@@ -65,7 +65,11 @@ export const legal = {
       },
       {
         heading: 'Export and deletion',
-        body: 'You can export your data in Settings. A single item that you delete is hidden and kept as deleted, so that your other devices learn of it. “Delete all data” erases everything from this device and, when you are signed in, from our server. You can also delete your account there, which removes your email address. Your other devices keep their own copy.',
+        body: 'You can export your data in Settings. A value, metric or dashboard that you delete is hidden but not erased: it is kept, marked as deleted, so that your other devices learn of it. “Delete all data” erases everything from this device. When you are signed in, it also erases your synced data, connections and AI tokens from our server. Your other devices are signed out and keep their own copy. Exports, system backups and your health app are not affected.',
+      },
+      {
+        heading: 'Deleting your account',
+        body: 'After “Delete all data”, we still hold your email address, your time zone and the record of your purchase. “Delete account” erases those too. Neither cancels a subscription.',
       },
     ],
   },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccountState } from '../../account/hooks';
 import { ScreenHeader, ScrollScreen } from '../../components/layout';
 import { Card, ListCard, SectionHeader } from '../../components/ui';
+import { DeleteAccountRow } from '../DeleteAll/DeleteAccountRow';
 import { LegalLinks } from '../Legal/LegalLinks';
 import { AccessButtons } from './AccessButtons';
 import { AccountIdentity } from './AccountIdentity';
@@ -28,6 +29,7 @@ export function AccountScreen(): ReactElement {
       {account && (
         <ListCard>
           <SignOutRow />
+          <DeleteAccountRow />
         </ListCard>
       )}
       <LegalLinks />

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useAccessLevel } from '../../account/hooks';
-import { showToast } from '../../components/overlay';
 import { Badge, Banner, ListCard, ListRow } from '../../components/ui';
-import { useServices } from '../../services/ServicesContext';
 import { useTheme } from '../../theme';
+import { useSubscriptionManagement } from '../DeleteAll/useSubscriptionManagement';
 import { usePurchaseActions } from '../Paywall/usePurchaseActions';
 
 function PlanRow(): ReactElement {
@@ -41,18 +40,9 @@ function PlanRow(): ReactElement {
 export function SubscriptionCard(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { billing } = useServices().platform;
+  const openManagement = useSubscriptionManagement();
   const accessLevel = useAccessLevel();
   const { runningAction, notice, restorePurchase } = usePurchaseActions();
-
-  function openManagement(): void {
-    billing.openSubscriptionManagement().catch(() => {
-      showToast({
-        tone: 'danger',
-        message: t('account.subscription.manageFailed'),
-      });
-    });
-  }
 
   return (
     <>

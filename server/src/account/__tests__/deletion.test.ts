@@ -96,16 +96,21 @@ it('keeps an earlier cursor valid when only the data is deleted', async () => {
   ).toMatchObject([{ value: 7 }]);
 });
 
-it('removes the email address of a deleted account', async () => {
-  await user.delete('/account');
+it.each(['accounts', 'signInCodes'])(
+  'removes the email address of a deleted account from %s',
+  async table => {
+    await server.client.post('/auth/request', { email: user.email });
 
-  const accounts = await server.database
-    .selectFrom('accounts')
-    .selectAll()
-    .where('email', '=', user.email)
-    .execute();
-  expect(accounts).toEqual([]);
-});
+    await user.delete('/account');
+
+    const rows = await server.database
+      .selectFrom(table)
+      .selectAll()
+      .where('email', '=', user.email)
+      .execute();
+    expect(rows).toEqual([]);
+  },
+);
 
 it("frees a deleted account's purchase for another account", async () => {
   const receipt = { store: 'apple', receipt: 'dev:freed' };
