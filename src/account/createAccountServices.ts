@@ -9,7 +9,7 @@ import {
   createSubscriptionService,
   type SubscriptionService,
 } from './createSubscriptionService';
-import { startTimeZoneReports } from './startTimeZoneReports';
+import { reportTimeZone } from './reportTimeZone';
 
 /** The link between the device and its account on the server. */
 export interface AccountServices {
@@ -26,7 +26,7 @@ export function createAccountServices(device: DeviceServices): AccountServices {
   const api = createApiClient(platform, session);
   const subscription = createSubscriptionService(platform, session, api);
   const sync = createSyncEngine(device, session, api);
-  const signIn = createSignIn({ platform, session, subscription, sync });
+  const signIn = createSignIn({ platform, session, api, subscription, sync });
   return { session, api, subscription, sync, signIn };
 }
 
@@ -34,10 +34,11 @@ export function startAccountServices(
   services: DeviceServices & AccountServices,
 ): Unsubscribe {
   services.session.reconcileKeystore();
+  reportTimeZone(services);
   const stopFunctions = [
     services.subscription.start(),
     services.sync.start(),
-    startTimeZoneReports(services),
+    services.calendar.store.subscribe(() => reportTimeZone(services)),
   ];
   return () => stopFunctions.forEach(stopService => stopService());
 }

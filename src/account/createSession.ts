@@ -76,6 +76,7 @@ export function createSession(
       updateState({
         account,
         expiredAccount: null,
+        reportedTimeZone: null,
         subscription: isSameAccount ? subscription : NO_SUBSCRIPTION,
         purchase: purchase && { ...purchase, status: 'unverified' },
       });

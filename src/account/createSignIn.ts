@@ -1,10 +1,11 @@
 import { signInResponseSchema, type SignInResponse } from '@rangeline/core';
-import { parseResponse } from '../api/ApiClient';
+import { parseResponse, type ApiClient } from '../api/ApiClient';
 import { sendHttpRequest } from '../api/sendHttpRequest';
 import type { Platform } from '../platform/Platform';
 import type { SyncEngine } from '../sync/createSyncEngine';
 import type { Session } from './createSession';
 import type { SubscriptionService } from './createSubscriptionService';
+import { reportTimeZone } from './reportTimeZone';
 
 export interface SignIn {
   requestCode(email: string): Promise<void>;
@@ -21,6 +22,7 @@ export interface SignIn {
 interface SignInDependencies {
   platform: Platform;
   session: Session;
+  api: ApiClient;
   subscription: SubscriptionService;
   sync: SyncEngine;
 }
@@ -28,6 +30,7 @@ interface SignInDependencies {
 export function createSignIn({
   platform,
   session,
+  api,
   subscription,
   sync,
 }: SignInDependencies): SignIn {
@@ -50,20 +53,21 @@ export function createSignIn({
       });
     },
     async verifyCode(email, code) {
-      const { timeZone } = platform.locale.getSettings();
       const body = await sendHttpRequest(platform, {
         method: 'POST',
         url: '/auth/verify',
-        data: { email, code, timeZone },
+        data: { email, code },
       });
-      session.updateState({ reportedTimeZone: timeZone });
       return parseResponse(body, signInResponseSchema);
     },
     async completeSignIn(credentials) {
       // In this order, a kill cannot leave the new session with an earlier cursor.
       sync.prepareFirstSync();
       await session.beginSession(credentials);
-      await subscription.refreshSubscription();
+      await Promise.all([
+        subscription.refreshSubscription(),
+        reportTimeZone({ platform, session, api }),
+      ]);
     },
     cancelSignIn({ token }) {
       if (!session.store.getState().account) {

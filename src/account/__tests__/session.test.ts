@@ -112,6 +112,28 @@ it('sends no request while signed out', async () => {
   expect(server.requests).toEqual([]);
 });
 
+it('reports the time zone at sign-in', async () => {
+  const { device, server } = createSignedOutFixture();
+  device.platform.locale.updateSettings({ timeZone: 'Asia/Tokyo' });
+
+  await signInWithCode(device.signIn);
+
+  expect(server.requests).toContainEqual(
+    expect.objectContaining({ body: { timeZone: 'Asia/Tokyo' } }),
+  );
+});
+
+it('signs in from a time zone that the server does not know', async () => {
+  const { device } = createSignedOutFixture();
+  device.platform.locale.updateSettings({ timeZone: 'GMT+05:30' });
+
+  await signInWithCode(device.signIn);
+
+  expect(device.session.store.getState().account?.email).toBe(
+    'name@example.com',
+  );
+});
+
 it('reports a new time zone once', async () => {
   const { device, server } = await createSyncFixture();
   const stopFunctions = [device.calendar.start(), startAccountServices(device)];
