@@ -41,10 +41,8 @@ export function createSubscriptionService(
     confirmedSubscription = subscription;
   }
 
-  function storePurchase({ store, receipt }: Purchase): StoredPurchase {
-    const purchase: StoredPurchase = { store, receipt, status: 'unverified' };
-    session.updateState({ purchase });
-    return purchase;
+  function storePurchase({ store, receipt }: Purchase): void {
+    session.updateState({ purchase: { store, receipt, status: 'unverified' } });
   }
 
   function setPurchaseStatus(
@@ -58,7 +56,7 @@ export function createSubscriptionService(
   }
 
   async function verifyPurchase(
-    { store, receipt }: StoredPurchase,
+    { store, receipt }: Pick<Purchase, 'store' | 'receipt'>,
     isRestore: boolean,
   ): Promise<void> {
     try {
@@ -140,9 +138,13 @@ export function createSubscriptionService(
       if (!restoredPurchase?.active) {
         return false;
       }
-      const purchase = storePurchase(restoredPurchase);
-      if (session.store.getState().account) {
-        await enqueueRefresh(() => verifyPurchase(purchase, true));
+      const { account, purchase } = session.store.getState();
+      // A known receipt keeps its status, so that a failed request does not read as a success.
+      if (restoredPurchase.receipt !== purchase?.receipt) {
+        storePurchase(restoredPurchase);
+      }
+      if (account) {
+        await enqueueRefresh(() => verifyPurchase(restoredPurchase, true));
       }
       return true;
     },

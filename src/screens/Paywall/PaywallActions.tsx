@@ -14,36 +14,55 @@ interface PaywallActionsProps extends Omit<PurchaseActions, 'notice'> {
   loadProduct: () => void;
 }
 
-export function PaywallActions({
+function PrimaryButton({
   product,
   loadProduct,
+  needsRestore,
   runningAction,
   purchaseSubscription,
   restorePurchase,
 }: PaywallActionsProps): ReactElement {
   const { t } = useTranslation();
+  if (needsRestore) {
+    return (
+      <Button
+        label={t('paywall.restore')}
+        isLoading={runningAction === 'restore'}
+        onPress={restorePurchase}
+      />
+    );
+  }
+  if (product === 'unavailable') {
+    return <Button label={t('common.tryAgain')} onPress={loadProduct} />;
+  }
+  return (
+    <Button
+      label={t('paywall.subscribe')}
+      isLoading={runningAction === 'purchase'}
+      isDisabled={product === 'loading' || runningAction === 'restore'}
+      onPress={purchaseSubscription}
+    />
+  );
+}
+
+export function PaywallActions(props: PaywallActionsProps): ReactElement {
+  const { needsRestore, runningAction, restorePurchase } = props;
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { account } = useAccountState();
   return (
     <View style={styles.actions}>
-      {product === 'unavailable' ? (
-        <Button label={t('common.tryAgain')} onPress={loadProduct} />
-      ) : (
-        <Button
-          label={t('paywall.subscribe')}
-          isLoading={runningAction === 'purchase'}
-          isDisabled={product === 'loading' || runningAction === 'restore'}
-          onPress={purchaseSubscription}
-        />
-      )}
+      <PrimaryButton {...props} />
       <View style={styles.links}>
-        <Button
-          variant="link"
-          label={t('paywall.restore')}
-          isLoading={runningAction === 'restore'}
-          isDisabled={runningAction === 'purchase'}
-          onPress={restorePurchase}
-        />
+        {!needsRestore && (
+          <Button
+            variant="link"
+            label={t('paywall.restore')}
+            isLoading={runningAction === 'restore'}
+            isDisabled={runningAction === 'purchase'}
+            onPress={restorePurchase}
+          />
+        )}
         {!account && (
           <Button
             variant="link"

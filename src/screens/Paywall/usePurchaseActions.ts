@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AccountState } from '../../account/accountState';
 import { useAccountState } from '../../account/hooks';
+import { getErrorCode } from '../../api/ApiError';
 import { showToast } from '../../components/overlay';
 import type { Tone } from '../../components/ui';
 import { useServices } from '../../services/ServicesContext';
@@ -23,6 +24,8 @@ export interface PurchaseActions {
   runningAction: ActionName | null;
   /** Why the user has no subscription yet. */
   notice: { tone: Tone; message: string } | null;
+  /** The store account's purchase serves another account, so buying again cannot help. */
+  needsRestore: boolean;
   purchaseSubscription(): void;
   restorePurchase(): void;
 }
@@ -34,6 +37,12 @@ function getReceiptNoticeName({
 }: AccountState): NoticeName | null {
   const status = account && !subscription.active ? purchase?.status : null;
   return status === 'inUse' || status === 'invalid' ? status : null;
+}
+
+function getFailureNoticeName(action: ActionName, error: unknown): NoticeName {
+  return getErrorCode(error) === 'invalid_receipt'
+    ? 'invalid'
+    : `${action}Failed`;
 }
 
 export function usePurchaseActions(): PurchaseActions {
@@ -51,7 +60,9 @@ export function usePurchaseActions(): PurchaseActions {
   ): Promise<void> {
     setRunningAction(name);
     setActionNoticeName(null);
-    setActionNoticeName(await action().catch(() => `${name}Failed` as const));
+    setActionNoticeName(
+      await action().catch(error => getFailureNoticeName(name, error)),
+    );
     setRunningAction(null);
   }
 
@@ -75,6 +86,7 @@ export function usePurchaseActions(): PurchaseActions {
   const noticeName = actionNoticeName ?? receiptNoticeName;
   return {
     runningAction,
+    needsRestore: receiptNoticeName === 'inUse',
     notice: noticeName && {
       tone: NOTICE_TONES[noticeName],
       message: t(`paywall.notice.${noticeName}`),
