@@ -11,6 +11,9 @@ import type { Backup } from './backupFormat';
 import { mergeRow, type MergeOutcome } from './mergeRow';
 import { drainInBatches, type ReportProgress } from './progress';
 
+// Each write re-renders the open screens, which costs more than the write itself.
+const MERGE_BATCH_SIZE = 5000;
+
 /** The number of the backup's rows with each outcome. */
 export type MergeCounts = Record<MergeOutcome, number>;
 
@@ -87,7 +90,7 @@ export async function mergeBackup(
   const entriesByMetricId = groupByKey(backup.entries, entry => entry.metricId);
   let mergedEntryCount = 0;
   for (const [metricId, entries] of entriesByMetricId) {
-    for (const batch of drainInBatches(entries)) {
+    for (const batch of drainInBatches(entries, MERGE_BATCH_SIZE)) {
       mergeEntries(metricId, batch);
       mergedEntryCount += batch.length;
       await reportProgress({

@@ -1,5 +1,5 @@
 /** The number of entries that an export or restore handles between two yields to the UI. */
-const BATCH_SIZE = 1000;
+const DEFAULT_BATCH_SIZE = 1000;
 
 export interface Progress {
   step: 'exporting' | 'reading' | 'validating' | 'syncing' | 'merging';
@@ -11,8 +11,11 @@ export interface Progress {
 export type ReportProgress = (progress: Progress) => Promise<void>;
 
 /** Empties `items` batch by batch, so that processed items can be garbage-collected. */
-export function* drainInBatches<Item>(items: Item[]): Generator<Item[]> {
+export function* drainInBatches<Item>(
+  items: Item[],
+  batchSize: number = DEFAULT_BATCH_SIZE,
+): Generator<Item[]> {
   while (items.length > 0) {
-    yield items.splice(0, BATCH_SIZE);
+    yield items.splice(0, batchSize);
   }
 }
