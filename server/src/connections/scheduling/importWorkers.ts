@@ -28,17 +28,23 @@ export async function startImportWorkers(
     getQueueName(id),
   );
   const stopController = new AbortController();
-  const activeRuns = new Set<Promise<void>>();
+  // Stopping waits for these, because the job queue and the database close next.
+  const activeTasks = new Set<Promise<void>>();
 
-  async function handleJob({ connectionId }: ImportJob): Promise<void> {
-    const run = runImport(dependencies, connectionId, stopController.signal);
-    activeRuns.add(run);
-    await run.finally(() => activeRuns.delete(run));
+  function trackTask(task: Promise<void>): Promise<void> {
+    activeTasks.add(task);
+    return task.finally(() => activeTasks.delete(task));
+  }
+
+  function handleJob({ connectionId }: ImportJob): Promise<void> {
+    return trackTask(
+      runImport(dependencies, connectionId, stopController.signal),
+    );
   }
 
   await pollDueConnections(dependencies);
   const pollTimer = setInterval(
-    () => pollDueConnections(dependencies),
+    () => trackTask(pollDueConnections(dependencies)),
     DUE_POLL_INTERVAL_MS,
   );
   for (const queueName of queueNames) {
@@ -53,6 +59,6 @@ export async function startImportWorkers(
     clearInterval(pollTimer);
     stopController.abort();
     await Promise.all(queueNames.map(name => jobQueue.offWork(name)));
-    await Promise.allSettled(activeRuns);
+    await Promise.allSettled(activeTasks);
   };
 }

@@ -33,6 +33,25 @@ it('runs a due connection that has no job', async ({
     .toMatchObject({ lastSyncAt: '2026-06-15T13:00:00.000Z' });
 });
 
+it('finishes a poll that is in flight before it stops', async ({
+  server,
+  onTestFinished,
+}) => {
+  const { dependencies } = server;
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => {
+    vi.useRealTimers();
+  });
+  const stopWorkers = await startImportWorkers(dependencies);
+  const insertSpy = vi.spyOn(dependencies.jobQueue, 'insert');
+  vi.advanceTimersByTime(10_000);
+
+  await stopWorkers();
+
+  // One insert for each of the four providers.
+  expect(insertSpy).toHaveResolvedTimes(4);
+});
+
 it('fault 13: runs another provider while one occupies all of its workers', async ({
   createClient,
   provider,
