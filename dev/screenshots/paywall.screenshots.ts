@@ -68,7 +68,7 @@ test('unconfirmed receipt', async ({
   await saveScreenshot(device, 'invalid-receipt');
 
   await failReceiptRequests(device, 'store_unavailable');
-  await device.pressButton(t('paywall.subscribe'));
+  await handle.evaluate(({ fakes }) => fakes.billing.grantPurchase());
   await device.getText(t('paywall.tagline')).waitFor({ state: 'hidden' });
   await device.openLink('account');
   await device.getText(t('sync.state.confirming')).waitFor();

@@ -24,7 +24,7 @@ export interface PurchaseActions {
   runningAction: ActionName | null;
   /** Why the user has no subscription yet. */
   notice: { tone: Tone; message: string } | null;
-  /** The store account's purchase serves another account, so buying again cannot help. */
+  /** The server refused the store account's purchase, so buying again cannot help. */
   needsRestore: boolean;
   purchaseSubscription(): void;
   restorePurchase(): void;
@@ -86,7 +86,7 @@ export function usePurchaseActions(): PurchaseActions {
   const noticeName = actionNoticeName ?? receiptNoticeName;
   return {
     runningAction,
-    needsRestore: receiptNoticeName === 'inUse',
+    needsRestore: receiptNoticeName !== null,
     notice: noticeName && {
       tone: NOTICE_TONES[noticeName],
       message: t(`paywall.notice.${noticeName}`),

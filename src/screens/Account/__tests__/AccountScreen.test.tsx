@@ -40,6 +40,21 @@ it('opens the subscription management of the store', async () => {
   expect(device.platform.billing.hasOpenedManagement()).toBe(true);
 });
 
+it.each(['Terms', 'Privacy'])('links to %s without an account', async name => {
+  await renderApp({ path: 'account' });
+
+  expect(await screen.findByRole('link', { name })).toBeOnTheScreen();
+});
+
+it('leads to the deletion of the account', async () => {
+  const { device } = await createSyncFixture();
+  await renderApp({ platform: device.platform, path: 'account' });
+
+  await pressButton('Delete account');
+
+  expect(await screen.findByText('Delete account and data')).toBeOnTheScreen();
+});
+
 it('mentions an unsent change before signing out', async () => {
   const { device } = await createSyncFixture();
   device.platform.network.setOnline(false);
