@@ -1,4 +1,9 @@
-import { buildDashboard, buildEntry } from '../../../../test/builders';
+import { randomUUID } from 'node:crypto';
+import {
+  buildDashboard,
+  buildEntry,
+  buildMetric,
+} from '../../../../test/builders';
 import {
   startTestServer,
   type TestServer,
@@ -114,4 +119,40 @@ it.each([
     status: 400,
     body: { code: 'invalid_cursor' },
   });
+});
+
+async function pushOneByOne(pushCount: number) {
+  for (let index = 0; index < pushCount; index += 1) {
+    await user.post('/sync/push', {
+      metrics: [buildMetric({ id: randomUUID() })],
+      entries: [buildEntry()],
+    });
+  }
+}
+
+/** Pulls without a pause, until a pull that began after `writers` settled has no more rows. */
+async function pollIdsDuring(writers: Promise<unknown>) {
+  let areWritersDone = false;
+  writers.finally(() => (areWritersDone = true));
+  const ids = new Set<string>();
+  let cursor = '';
+  for (;;) {
+    const isAfterWriters = areWritersDone;
+    const page = await pullPage(cursor);
+    [...page.metrics, ...page.entries].forEach(row => ids.add(row.id));
+    cursor = page.cursor;
+    if (isAfterWriters && !page.hasMore) {
+      return ids;
+    }
+  }
+}
+
+it('gives a polling reader every row of four concurrent writers', async () => {
+  const writers = Promise.all(
+    Array.from({ length: 4 }, () => pushOneByOne(75)),
+  );
+
+  const ids = await pollIdsDuring(writers);
+
+  expect(ids.size).toBe(600);
 });

@@ -161,3 +161,20 @@ it('syncs a tombstone', async () => {
 
   expect(await pullEntries()).toMatchObject([{ deletedAt: LATER }]);
 });
+
+it('keeps the latest of 20 concurrent edits to one row', async () => {
+  const entry = buildEntry();
+  const edits = Array.from({ length: 20 }, (_, index) => ({
+    ...entry,
+    value: 20 - index,
+    updatedAt: new Date(Date.UTC(2026, 5, 20 - index)).toISOString(),
+  }));
+
+  await Promise.all(
+    edits.map(edit => user.post('/sync/push', { entries: [edit] })),
+  );
+
+  expect((await user.get('/sync/pull')).body.entries).toMatchObject([
+    { value: 20 },
+  ]);
+});
