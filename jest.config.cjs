@@ -12,7 +12,7 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@notifee|gifted-charts-core|standard-navigation|uuid))',
   ],
-  // StatusBar keeps an immediate across tests. Passing a fake one to Node's
+  // A module can keep an immediate across tests. Passing a fake one to Node's
   // `clearImmediate` corrupts its queue, and every later `act` can hang.
   fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
   testTimeout: 60_000,
