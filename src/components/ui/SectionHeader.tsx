@@ -27,6 +27,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     minHeight: sizes.touchTarget,
     marginBottom: -spacing.sm,
