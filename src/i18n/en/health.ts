@@ -93,7 +93,7 @@ export const health = {
     otherDevice: {
       label: 'Other device',
       message:
-        'This metric was linked on another device. This phone does not import it.',
+        'This metric was linked on another device or restored from a backup. This phone does not import it.',
     },
   },
 };
