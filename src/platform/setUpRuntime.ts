@@ -1,7 +1,4 @@
 // An entry point imports this first: uuid needs `crypto.getRandomValues`, which Hermes
 // lacks, and zod reads its configuration when a schema is created.
 import 'react-native-get-random-values';
-import { z } from 'zod';
-
-// zod would compile its parsers with `new Function`, which is slow on Hermes.
-z.config({ jitless: true });
+import './configureZod';

@@ -14,20 +14,23 @@ export const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 
 export const externalIdSchema = textSchema.min(1).max(200);
 
-export const entrySchema = syncedRowSchema.extend({
-  metricId: idSchema,
-  value: valueSchema,
-  recordedAt: timestampSchema,
-  /** The offset in force at `recordedAt` where the value was recorded; east is positive. */
-  utcOffsetMinutes: z
-    .int()
-    .min(-MAX_UTC_OFFSET_MINUTES)
-    .max(MAX_UTC_OFFSET_MINUTES),
-  note: makeOptional(textSchema.max(MAX_NOTE_LENGTH)),
-  origin: z.enum(['manual', 'health', 'external', 'assistant']),
-  externalId: makeOptional(externalIdSchema),
-  /** True once the user has edited or deleted an imported entry. */
-  isUserEdited: flagSchema,
-});
+// Compiled, because a restore or a first sync validates a whole history.
+export const entrySchema = z.compile(
+  syncedRowSchema.extend({
+    metricId: idSchema,
+    value: valueSchema,
+    recordedAt: timestampSchema,
+    /** The offset in force at `recordedAt` where the value was recorded; east is positive. */
+    utcOffsetMinutes: z
+      .int()
+      .min(-MAX_UTC_OFFSET_MINUTES)
+      .max(MAX_UTC_OFFSET_MINUTES),
+    note: makeOptional(textSchema.max(MAX_NOTE_LENGTH)),
+    origin: z.enum(['manual', 'health', 'external', 'assistant']),
+    externalId: makeOptional(externalIdSchema),
+    /** True once the user has edited or deleted an imported entry. */
+    isUserEdited: flagSchema,
+  }),
+);
 
 export type Entry = z.infer<typeof entrySchema>;
