@@ -2,6 +2,7 @@ import {
   MAX_DECIMALS,
   parseNumberInput,
   memoizeByKey,
+  roundValue,
   type Metric,
   type TargetRange,
 } from '@rangeline/core';
@@ -39,6 +40,14 @@ function countDecimals(value: number): number {
   return fraction.replace(/0+$/, '').length;
 }
 
+/** Hermes on iOS would round a tie to the even digit, and show 72.5 as 72. */
+function roundHalfUp(magnitude: number, decimals: number): number {
+  const integerPart = Math.trunc(magnitude);
+  const scale = 10 ** decimals;
+  const scaledFraction = roundValue((magnitude - integerPart) * scale);
+  return integerPart + Math.round(scaledFraction) / scale;
+}
+
 export function createNumberFormatter(
   { languageTag, decimalSeparator }: LocaleSettings,
   t: TFunction,
@@ -65,7 +74,7 @@ export function createNumberFormatter(
     positiveSign: string,
   ): string {
     const numberFormat = getNumberFormat(decimals);
-    const digits = numberFormat.format(Math.abs(value));
+    const digits = numberFormat.format(roundHalfUp(Math.abs(value), decimals));
     if (digits === numberFormat.format(0)) {
       return digits;
     }
@@ -89,7 +98,9 @@ export function createNumberFormatter(
       appendUnit(formatNumber(value, decimals), unit),
     formatPercent(percent) {
       const magnitude = Math.abs(percent);
-      return getPercentFormat(magnitude < 10 ? 1 : 0).format(magnitude / 100);
+      const decimals = magnitude < 10 ? 1 : 0;
+      const fraction = roundHalfUp(magnitude, decimals) / 100;
+      return getPercentFormat(decimals).format(fraction);
     },
     formatRange({ rangeMin, rangeMax, unit }) {
       if (rangeMax === null) {

@@ -13,6 +13,32 @@ it.each([
   expect(formatter.formatNumber(value, decimals)).toBe(expected);
 });
 
+describe('where Intl rounds a tie to the even digit, as Hermes does on iOS', () => {
+  const { NumberFormat } = Intl;
+  beforeEach(() => {
+    jest
+      .spyOn(Intl, 'NumberFormat')
+      .mockImplementation(
+        (locale, options) =>
+          new NumberFormat(locale, { ...options, roundingMode: 'halfEven' }),
+      );
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    [72.5, 0, '73'],
+    [-74.25, 1, '\u221274.3'],
+    [1.005, 2, '1.01'],
+    [987654321012.1234, 4, '987,654,321,012.1234'],
+  ])('formats %d with %d decimals as %s', (value, decimals, expected) => {
+    expect(createTestFormatter().formatNumber(value, decimals)).toBe(expected);
+  });
+
+  it('formats 12.5 percent as 13%', () => {
+    expect(createTestFormatter().formatPercent(12.5)).toBe('13%');
+  });
+});
+
 it('formats numbers for the device locale in any app language', () => {
   expect(germanDeviceFormatter.formatNumber(1234.5, 1)).toBe('1.234,5');
 });
