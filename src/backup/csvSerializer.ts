@@ -1,9 +1,7 @@
-import { getLocalDateTime } from '@rangeline/core';
+import { getLocalDateTime, memoizeByKey, type Entry } from '@rangeline/core';
 import Papa from 'papaparse';
 import type { Services } from '../services/createServices';
 import type { ExportSerializer } from './ExportSerializer';
-
-type Cell = string | number | null;
 
 const COLUMNS = [
   'dashboard',
@@ -24,17 +22,12 @@ const REINTERPRETED_TEXT = /^[=+\-@]|^\d[\d\s.,:/%+eE-]*$/;
 /** Spreadsheets can also split a line at these characters. */
 const OTHER_DELIMITER = /[;\t]/;
 
-function serializeRows(rows: Cell[][]): string {
-  return Papa.unparse(rows, {
-    newline: LINE_BREAK,
-    quotes: (cell: Cell) =>
-      typeof cell === 'string' && OTHER_DELIMITER.test(cell),
+// Only text goes through papaparse, which is slow for the millions of cells that need no quotes.
+function serializeText(text: string): string {
+  return Papa.unparse([[text]], {
+    escapeFormulae: REINTERPRETED_TEXT,
+    quotes: OTHER_DELIMITER.test(text),
   });
-}
-
-// Not papaparse's `escapeFormulae`, which would apply the pattern to the dates too.
-function escapeText(text: string): string {
-  return REINTERPRETED_TEXT.test(text) ? `'${text}` : text;
 }
 
 /** Numbers have a decimal point and dates are ISO 8601 in every locale. */
@@ -42,33 +35,37 @@ export function createCsvSerializer({
   localization,
 }: Services): ExportSerializer {
   const { t, currentDate } = localization.store.getState();
-  const headings = COLUMNS.map(column => t(`backup.csv.columns.${column}`));
-  const originNames = t('backup.csv.origins', { returnObjects: true });
+  const headings = COLUMNS.map(column =>
+    serializeText(t(`backup.csv.columns.${column}`)),
+  );
+  const serializeOrigin = memoizeByKey((origin: Entry['origin']) =>
+    serializeText(t(`backup.csv.origins.${origin}`)),
+  );
 
   return {
     fileName: `rangeline-values-${currentDate}.csv`,
     mimeType: 'text/csv',
     maxCharacterCount: Infinity,
-    header: BYTE_ORDER_MARK + serializeRows([headings]) + LINE_BREAK,
+    header: BYTE_ORDER_MARK + headings.join(',') + LINE_BREAK,
     separator: LINE_BREAK,
     footer: '',
     serializeEntries(entries, { dashboard, metric }) {
-      const metricCells = [dashboard.name, metric.name, metric.unit].map(
-        escapeText,
-      );
-      const rows = entries.map(entry => {
+      const metricCells = [dashboard.name, metric.name, metric.unit]
+        .map(serializeText)
+        .join(',');
+      const lines = entries.map(entry => {
         const { date, time } = getLocalDateTime(entry);
         return [
-          ...metricCells,
+          metricCells,
           date,
           time,
           entry.value,
-          entry.note && escapeText(entry.note),
-          originNames[entry.origin],
+          entry.note ? serializeText(entry.note) : '',
+          serializeOrigin(entry.origin),
           entry.utcOffsetMinutes / 60,
-        ];
+        ].join(',');
       });
-      return serializeRows(rows);
+      return lines.join(LINE_BREAK);
     },
   };
 }

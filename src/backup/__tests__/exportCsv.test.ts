@@ -67,13 +67,13 @@ it('keeps −3 a number', async () => {
 });
 
 it.each([
-  ['=1+1', "'=1+1"],
-  ['+49 30', "'+49 30"],
-  ['-3', "'-3"],
-  ['@home', "'@home"],
+  ['=1+1', `"'=1+1"`],
+  ['+49 30', `"'+49 30"`],
+  ['-3', `"'-3"`],
+  ['@home', `"'@home"`],
   ['=1+1\nsecond line', '"\'=1+1\nsecond line"'],
-  ['007', "'007"],
-  ['1/2', "'1/2"],
+  ['007', `"'007"`],
+  ['1/2', `"'1/2"`],
   ['a;b', '"a;b"'],
   ['the "long" run', '"the ""long"" run"'],
   ['5 km, Café', '"5 km, Café"'],
@@ -90,13 +90,15 @@ it('keeps names and units as text', async () => {
     entries: [buildEntry()],
   });
 
-  expect(await exportText(device, 'csv')).toContain("\r\n'=A1,'@work,'+/-,");
+  expect(await exportText(device, 'csv')).toContain(
+    `\r\n"'=A1","'@work","'+/-",`,
+  );
 });
 
-it('writes 2,500 values as 2,500 lines', async () => {
+it('writes 5,500 values as 5,500 lines', async () => {
   const [, ...lines] = await exportLines(
-    buildDailyEntries(Array(2500).fill(1)),
+    buildDailyEntries(Array(5500).fill(1)),
   );
 
-  expect(lines).toHaveLength(2500);
+  expect(lines).toHaveLength(5500);
 });
