@@ -8,11 +8,8 @@ import {
 } from '@rangeline/core';
 import type { Services } from '../services/createServices';
 import type { Backup } from './backupFormat';
-import { mergeRow, type MergeOutcome } from './mergeRow';
+import { keepLatestSource, mergeRow, type MergeOutcome } from './mergeRow';
 import { drainInBatches, type ReportProgress } from './progress';
-
-// Each write re-renders the open screens, which costs more than the write itself.
-const MERGE_BATCH_SIZE = 5000;
 
 /** The number of the backup's rows with each outcome. */
 export type MergeCounts = Record<MergeOutcome, number>;
@@ -80,9 +77,12 @@ export async function mergeBackup(
   }
 
   await reportProgress({ step: 'merging', fraction: 0 });
+  const metrics = backup.metrics.map(metric =>
+    keepLatestSource(metric, repositories.metrics.findRow(metric.id)),
+  );
   saveChangedRows({
     dashboards: mergeRows(backup.dashboards, repositories.dashboards.findRow),
-    metrics: mergeRows(backup.metrics, repositories.metrics.findRow),
+    metrics: mergeRows(metrics, repositories.metrics.findRow),
     milestones: mergeRows(backup.milestones, repositories.milestones.findRow),
   });
   mergeReminders(backup.reminders);
@@ -90,7 +90,7 @@ export async function mergeBackup(
   const entriesByMetricId = groupByKey(backup.entries, entry => entry.metricId);
   let mergedEntryCount = 0;
   for (const [metricId, entries] of entriesByMetricId) {
-    for (const batch of drainInBatches(entries, MERGE_BATCH_SIZE)) {
+    for (const batch of drainInBatches(entries)) {
       mergeEntries(metricId, batch);
       mergedEntryCount += batch.length;
       await reportProgress({

@@ -2,6 +2,7 @@ import {
   getNextUpdatedAt,
   isLive,
   winsConflict,
+  type Metric,
   type RowVersion,
   type SyncedRow,
 } from '@rangeline/core';
@@ -48,4 +49,19 @@ export function mergeRow<Row extends SyncedRow>(
   return winsConflict(backupRow, storedRow)
     ? { outcome: 'updated', row: backupRow }
     : { outcome: 'unchanged', row: storedRow };
+}
+
+/**
+ * A deleted metric returns with all of its stored entries. An earlier source would
+ * import their days again, and a sum would count them twice.
+ */
+export function keepLatestSource(
+  backupMetric: Metric,
+  storedMetric: Metric | undefined,
+): Metric {
+  if (!storedMetric || winsConflict(backupMetric, storedMetric)) {
+    return backupMetric;
+  }
+  const { source, sourceRef, importStartDate, unit } = storedMetric;
+  return { ...backupMetric, source, sourceRef, importStartDate, unit };
 }

@@ -1,5 +1,8 @@
-/** The number of entries that an export or restore handles between two yields to the UI. */
-const DEFAULT_BATCH_SIZE = 1000;
+/**
+ * The number of entries that an export or restore handles between two yields to the UI.
+ * Each yield re-renders the open screens, which would cost more than a smaller batch.
+ */
+const BATCH_SIZE = 5000;
 
 export interface Progress {
   step: 'exporting' | 'reading' | 'validating' | 'syncing' | 'merging';
@@ -11,11 +14,8 @@ export interface Progress {
 export type ReportProgress = (progress: Progress) => Promise<void>;
 
 /** Empties `items` batch by batch, so that processed items can be garbage-collected. */
-export function* drainInBatches<Item>(
-  items: Item[],
-  batchSize: number = DEFAULT_BATCH_SIZE,
-): Generator<Item[]> {
+export function* drainInBatches<Item>(items: Item[]): Generator<Item[]> {
   while (items.length > 0) {
-    yield items.splice(0, batchSize);
+    yield items.splice(0, BATCH_SIZE);
   }
 }

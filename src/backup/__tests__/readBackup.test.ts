@@ -126,8 +126,8 @@ it('refuses a file that cannot be read', async () => {
   });
 });
 
-it('yields to the UI after every 1,000 entries', async () => {
-  const entries = Array.from({ length: 2500 }, () => buildEntry());
+it('yields to the UI after every 5,000 entries', async () => {
+  const entries = Array.from({ length: 12_500 }, () => buildEntry());
   const reportProgress = jest.fn();
 
   await readBackup(

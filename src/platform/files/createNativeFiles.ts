@@ -13,7 +13,7 @@ import { readTextFile } from './readTextFile';
 const TEMPORARY_DIRECTORY = `${Dirs.CacheDir}/temporary-files`;
 const PICKED_FILE_NAME = 'picked-file';
 // Exceeds any single append.
-const MIN_FREE_BYTE_COUNT = 10_000_000;
+const MIN_FREE_BYTE_COUNT = 25_000_000;
 
 async function prepareTemporaryPath(name: string): Promise<string> {
   // On Android, `mkdir` rejects when the directory exists.
