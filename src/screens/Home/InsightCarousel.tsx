@@ -10,6 +10,8 @@ import { Card } from '../../components/ui';
 import { useTrackedMetrics } from '../../store/hooks';
 import { spacing } from '../../theme';
 
+// Further milestones at risk are listed on their dashboards.
+const MAX_CARD_COUNT = 6;
 const CARD_WIDTH = 280;
 const CARD_GAP = spacing.md;
 // Keeps the edge of the next card in view.
@@ -17,7 +19,7 @@ const MAX_WINDOW_FRACTION = 0.86;
 
 export function InsightCarousel(): ReactElement | null {
   const navigation = useNavigation();
-  const insights = useInsights(useTrackedMetrics());
+  const insights = useInsights(useTrackedMetrics()).slice(0, MAX_CARD_COUNT);
   const { width, fontScale } = useWindowDimensions();
   const cardWidth = Math.min(
     CARD_WIDTH * fontScale,

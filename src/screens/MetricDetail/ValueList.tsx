@@ -28,9 +28,10 @@ export function ValueList({
   return (
     <FlatList
       data={rows}
-      keyExtractor={({ day, entry }) => entry?.id ?? day.date}
+      keyExtractor={({ date, entry }) => entry?.id ?? date}
       renderItem={({ item, index }) => (
         <ValueListRow
+          // Spread into props, so that a save re-renders only the rows that it changes.
           {...item}
           metric={metric}
           isFirst={index === 0}

@@ -5,23 +5,22 @@ import { View } from 'react-native';
 import { Divider } from '../../components/ui';
 import { useEntrySourceName } from '../../sources';
 import { useFormatter } from '../../store/hooks';
-import type { RecordedDay } from '../../store/tracker';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { ValueRowContent } from './ValueRowContent';
 import { describeDayRow, describeEntryRow, type ValueRow } from './valueRows';
 
 interface DayRowProps {
-  day: RecordedDay;
+  row: ValueRow;
   metric: Metric;
 }
 
-function DayRow({ day, metric }: DayRowProps): ReactElement {
-  const description = describeDayRow(day, metric, useFormatter());
+function DayRow({ row, metric }: DayRowProps): ReactElement {
+  const description = describeDayRow(row, metric, useFormatter());
   return <ValueRowContent {...description} metric={metric} />;
 }
 
 function EntryRow({
-  day,
+  row,
   entry,
   metric,
 }: DayRowProps & { entry: Entry }): ReactElement {
@@ -30,7 +29,7 @@ function EntryRow({
   const sourceName = useEntrySourceName(entry);
   return (
     <ValueRowContent
-      {...describeEntryRow({ day, entry }, sourceName, metric, formatter)}
+      {...describeEntryRow({ ...row, entry }, sourceName, metric, formatter)}
       metric={metric}
       onPress={() =>
         navigation.navigate('EntryEditor', {
@@ -50,18 +49,19 @@ interface ValueListRowProps extends ValueRow {
 
 /** A virtualized list cannot stand inside one card, so each row draws its slice of it. */
 export const ValueListRow = memo(
-  ({ day, entry, metric, isFirst, isLast }: ValueListRowProps) => {
+  ({ metric, isFirst, isLast, ...row }: ValueListRowProps) => {
     const styles = useStyles();
-    const startsDay = entry === null || day.entries.length === 1;
+    const { entry, entryCount } = row;
+    const startsDay = entry === null || entryCount === 1;
     return (
       <View
         style={[styles.slice, isFirst && styles.first, isLast && styles.last]}
       >
         {startsDay && !isFirst && <Divider />}
         {entry ? (
-          <EntryRow day={day} entry={entry} metric={metric} />
+          <EntryRow row={row} entry={entry} metric={metric} />
         ) : (
-          <DayRow day={day} metric={metric} />
+          <DayRow row={row} metric={metric} />
         )}
       </View>
     );

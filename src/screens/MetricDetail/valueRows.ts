@@ -1,6 +1,7 @@
 import {
   getLocalDateTime,
   getRangeStatus,
+  type DailyValue,
   type Entry,
   type Metric,
   type RangeStatus,
@@ -12,8 +13,8 @@ import type { RecordedDay } from '../../store/tracker';
  * A day with one entry is one row. A day with more is a row for its daily
  * value, whose `entry` is null, followed by a row for each entry.
  */
-export interface ValueRow {
-  day: RecordedDay;
+export interface ValueRow extends DailyValue {
+  entryCount: number;
   entry: Entry | null;
 }
 
@@ -32,11 +33,12 @@ export function listValueRows(
   minRowCount: number,
 ): ValueRow[] {
   const rows: ValueRow[] = [];
-  for (const day of recordedDays) {
-    if (day.entries.length > 1) {
-      rows.push({ day, entry: null });
+  for (const { date, value, entries } of recordedDays) {
+    const day = { date, value, entryCount: entries.length };
+    if (entries.length > 1) {
+      rows.push({ ...day, entry: null });
     }
-    day.entries.forEach(entry => rows.push({ day, entry }));
+    entries.forEach(entry => rows.push({ ...day, entry }));
     if (rows.length >= minRowCount) {
       break;
     }
@@ -45,7 +47,7 @@ export function listValueRows(
 }
 
 export function describeDayRow(
-  { date, value, entries }: RecordedDay,
+  { date, value, entryCount }: ValueRow,
   metric: Metric,
   { t, formatDay, formatNumber }: Formatter,
 ): ValueRowDescription {
@@ -53,7 +55,7 @@ export function describeDayRow(
     title: formatDay(date, 'withWeekday'),
     details: [
       t(`metricDetail.values.dailyValue.${metric.aggregation}`, {
-        entryCount: formatNumber(entries.length),
+        entryCount: formatNumber(entryCount),
       }),
     ],
     value,
@@ -62,18 +64,19 @@ export function describeDayRow(
 }
 
 export function describeEntryRow(
-  { day, entry }: { day: RecordedDay; entry: Entry },
+  row: ValueRow & { entry: Entry },
   sourceName: string | null,
   metric: Metric,
   formatter: Formatter,
 ): ValueRowDescription {
+  const { entry, entryCount } = row;
   const timeText = formatter.formatTime(getLocalDateTime(entry).time);
   const details = [sourceName, entry.note].flatMap(text => text || []);
-  if (day.entries.length > 1) {
+  if (entryCount > 1) {
     return { title: timeText, details, value: entry.value, rangeStatus: null };
   }
   return {
-    ...describeDayRow(day, metric, formatter),
+    ...describeDayRow(row, metric, formatter),
     details: [timeText, ...details],
   };
 }

@@ -9,6 +9,9 @@ import { pickDateTime } from '../../../../test/fakeViews';
 import { fillField, pressButton } from '../../../../test/interactions';
 import { renderMetric } from '../../../../test/renderMetric';
 
+// The list of values mounts further rows on a timer, which would run outside `act`.
+jest.useFakeTimers();
+
 async function typeNewValue(text, options = {}) {
   const app = await renderMetric(options);
   await pressButton('Add value');

@@ -15,6 +15,10 @@ import {
   selectOption,
 } from '../../../../test/interactions';
 import { renderMetric } from '../../../../test/renderMetric';
+import * as rowContentModule from '../ValueRowContent';
+
+// The list of values mounts further rows on a timer, which would run outside `act`.
+jest.useFakeTimers();
 
 it('invites the first value of an empty metric', async () => {
   await renderMetric();
@@ -141,6 +145,20 @@ describe('list of values', () => {
     expect(
       screen.getByRole('button', { name: 'Wed, Jun 10, 74.2 kg, 12:30 AM' }),
     ).toBeOnTheScreen();
+  });
+
+  it("re-renders only today's row when today's value is edited", async () => {
+    const rowRenderSpy = jest.spyOn(rowContentModule, 'ValueRowContent');
+    await renderMetric({ entries: buildDailyEntries([71, 72, 73]) });
+    await pressButton(/^Today, /);
+    await fillField('Value', '74');
+    rowRenderSpy.mockClear();
+
+    await pressButton('Save');
+
+    expect(rowRenderSpy.mock.calls.map(([props]) => props.title)).toEqual([
+      'Today',
+    ]);
   });
 
   it('loads 30 more days at its end', async () => {

@@ -10,6 +10,9 @@ import { fillField, pressButton } from '../../../../test/interactions';
 import { renderMetric } from '../../../../test/renderMetric';
 import { describePace } from '../describePace';
 
+// The list of values mounts further rows on a timer, which would run outside `act`.
+jest.useFakeTimers();
+
 /** The latest value is yesterday's 80. */
 async function typeNewTarget(text) {
   const app = await renderMetric({ entries: buildDailyEntries([80, null]) });
