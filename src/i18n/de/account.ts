@@ -16,7 +16,7 @@ export const account: Translations['account'] = {
     active: 'Aktiv',
     expired: 'Abgelaufen',
     subscribe: 'Plus holen',
-    renew: 'Abo erneuern',
+    renew: 'Abo verlängern',
     manage: 'Abo verwalten',
     manageFailed:
       'Der Store ließ sich nicht öffnen. Versuche es gleich noch einmal.',
@@ -36,7 +36,7 @@ export const account: Translations['account'] = {
     default: {
       title: 'Deine Zahlen, überall',
       message:
-        'Wir schicken dir einen Code. Du brauchst kein Passwort, und eine neue Adresse legt ein Konto an.',
+        'Wir schicken dir einen Code. Ein Passwort brauchst du nicht. Bist du neu, legen wir dein Konto an.',
     },
     purchased: {
       title: 'Nur noch ein Schritt',
@@ -72,10 +72,10 @@ export const account: Translations['account'] = {
     message:
       'Sie werden mit den Daten von {{email}} zusammengeführt. Die neueste Änderung oder Löschung gilt.',
     otherAccount:
-      'Dieses Gerät wurde zuletzt mit {{email}} synchronisiert. Auch die Daten aus jenem Konto würden hochgeladen.',
+      'Dieses Gerät wurde zuletzt mit {{email}} synchronisiert. Die Daten dieses Kontos würden mit hochgeladen.',
     dashboards: 'Dashboards',
     metrics: 'Kennzahlen',
-    history: 'Alle ihre Werte und Meilensteine',
+    history: 'Alle Werte und Meilensteine',
     health: 'Auch Notizen und Gesundheitswerte',
     confirm: 'Hochladen',
     decline: 'Abgemeldet bleiben',
@@ -85,7 +85,8 @@ export const account: Translations['account'] = {
     withoutPlus: 'Angemeldet. Für Sync brauchst du Rangeline Plus.',
   },
   errors: {
-    offline: 'Du bist offline. Verbinde dich und versuche es erneut.',
+    offline:
+      'Du bist offline. Verbinde dich mit dem Internet und versuche es erneut.',
     unreachable:
       'Rangeline ist nicht erreichbar. Prüfe deine Verbindung und versuche es erneut.',
     invalid_code:

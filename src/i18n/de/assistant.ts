@@ -3,7 +3,7 @@ import type { Translations } from '../en';
 export const assistant: Translations['assistant'] = {
   title: 'KI-Zugriff',
   intro:
-    'Mit einem Token nutzt ein KI-Assistent deine Kennzahlen. Widerrufst du ihn, endet der Zugriff sofort.',
+    'Mit einem Token nutzt ein KI-Assistent deine Kennzahlen. Widerrufst du den Token, endet der Zugriff sofort.',
   newToken: 'Neuer Token',
   tokenCount_one: '{{count}} Token',
   tokenCount_other: '{{count}} Tokens',
@@ -19,7 +19,7 @@ export const assistant: Translations['assistant'] = {
     read: {
       prompt: 'Was macht mein Gewicht?',
       reply:
-        '74,5\u00A0kg: im Zielbereich, diese Woche 1,2\u00A0% weniger und auf Kurs.',
+        '74,5\u00A0kg: im Zielbereich, diese Woche 1,2\u00A0% weniger und im Plan.',
     },
     write: {
       prompt: 'Trag 74,2 ein',
@@ -29,7 +29,7 @@ export const assistant: Translations['assistant'] = {
   steps: {
     create: {
       title: 'Token erstellen',
-      hint: 'Er ist der Schlüssel für einen Assistenten',
+      hint: 'Einen für jeden Assistenten',
     },
     paste: {
       title: 'Im Assistenten einfügen',
@@ -74,7 +74,7 @@ export const assistant: Translations['assistant'] = {
     namePlaceholder: 'Assistent am Laptop',
     scopes: 'Der Assistent darf',
     scopeRequired: 'Erlaube mindestens eines davon.',
-    lifetime: 'Ablauf',
+    lifetime: 'Läuft ab',
     lifetimes: {
       month: '30 Tage',
       quarter: '90 Tage',

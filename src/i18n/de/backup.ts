@@ -59,7 +59,7 @@ export const backup: Translations['backup'] = {
     },
     origins: {
       manual: 'Manuell',
-      health: 'Gesundheit',
+      health: 'Health',
       external: 'Verbundener Dienst',
       assistant: 'KI-Assistent',
     },
@@ -105,16 +105,16 @@ export const backup: Translations['backup'] = {
     unchanged: {
       title: 'Schon auf dem neuesten Stand',
       message:
-        'Du hast bereits alles aus diesem Backup. Nichts wurde geändert.',
+        'Du hast bereits alles aus diesem Backup. Es wurde nichts geändert.',
     },
-    countsTitle: 'Werte, Kennzahlen und Weiteres',
+    countsTitle: 'Werte, Kennzahlen und mehr',
     openDashboards: 'Zu den Dashboards',
   },
   errors: {
     writeFailed: {
       title: 'Export fehlgeschlagen',
       message:
-        'Die Datei ließ sich nicht schreiben. Gib Speicher frei und versuche es erneut.',
+        'Die Datei ließ sich nicht schreiben. Gib Speicherplatz frei und versuche es erneut.',
     },
     exportTooLarge: {
       title: 'Zu viele Daten für ein Backup',
@@ -124,56 +124,57 @@ export const backup: Translations['backup'] = {
     tooLarge: {
       title: 'Diese Datei ist zu groß',
       message:
-        'Ein Backup hat höchstens {{maxMegabytes}} MB. Nichts wurde geändert.',
+        'Ein Backup hat höchstens {{maxMegabytes}} MB. Es wurde nichts geändert.',
     },
     unreadable: {
       title: 'Diese Datei ließ sich nicht lesen',
       message:
-        'Prüfe, ob sie ein Rangeline-Backup und vollständig geladen ist. Nichts wurde geändert.',
+        'Prüfe, ob sie ein Rangeline-Backup und vollständig geladen ist. Es wurde nichts geändert.',
     },
     empty: {
       title: 'Diese Datei ist leer',
-      message: 'Lade oder exportiere das Backup erneut. Nichts wurde geändert.',
+      message:
+        'Lade oder exportiere das Backup erneut. Es wurde nichts geändert.',
     },
     notBackup: {
       title: 'Das ist kein Rangeline-Backup',
       message:
-        'Suche eine Datei, deren Name mit „rangeline-backup“ beginnt. Tabellen lassen sich nicht wiederherstellen. Nichts wurde geändert.',
+        'Suche eine Datei, deren Name mit „rangeline-backup“ beginnt. Tabellen lassen sich nicht wiederherstellen. Es wurde nichts geändert.',
     },
     truncated: {
       title: 'Dieses Backup ist unvollständig',
       message:
-        'Das Ende der Datei fehlt. Lade oder exportiere sie erneut. Nichts wurde geändert.',
+        'Das Ende der Datei fehlt. Lade oder exportiere sie erneut. Es wurde nichts geändert.',
     },
     malformed: {
       title: 'Dieses Backup ist beschädigt',
       message:
-        'Ein Teil ist nicht lesbar. Falls du die Datei bearbeitet hast, nimm das Original. Nichts wurde geändert.',
+        'Ein Teil ist nicht lesbar. Falls du die Datei bearbeitet hast, nimm das Original. Es wurde nichts geändert.',
     },
     newerVersion: {
       title: 'Dafür ist ein Update nötig',
       message:
-        'Das Backup stammt aus einer neueren Version von Rangeline. Aktualisiere die App und versuche es erneut. Nichts wurde geändert.',
+        'Das Backup stammt aus einer neueren Version von Rangeline. Aktualisiere die App und versuche es erneut. Es wurde nichts geändert.',
     },
     invalidField: {
       title: 'Ungültige Daten im Backup',
       message:
-        'Der Fehler liegt bei „{{fieldPath}}“. Falls du die Datei bearbeitet hast, nimm das Original. Nichts wurde geändert.',
+        'Der Fehler liegt bei „{{fieldPath}}“. Falls du die Datei bearbeitet hast, nimm das Original. Es wurde nichts geändert.',
     },
     offline: {
       title: 'Du bist offline',
       message:
-        'Dein Konto muss vorher synchronisiert werden. Verbinde dich und versuche es erneut.',
+        'Dein Konto muss vorher synchronisiert werden. Verbinde dich mit dem Internet und versuche es erneut.',
     },
     syncFailed: {
-      title: 'Sync wurde nicht abgeschlossen',
+      title: 'Sync wurde unterbrochen',
       message:
         'Dein Konto muss vorher synchronisiert werden. Versuche es gleich noch einmal.',
     },
     storageFailed: {
       title: 'Nicht alles wurde wiederhergestellt',
       message:
-        'Nichts ist verloren. Gib Speicher frei und stelle das Backup erneut wieder her.',
+        'Nichts ist verloren. Gib Speicherplatz frei und stelle das Backup erneut wieder her.',
     },
     unknown: {
       title: 'Das hat nicht geklappt',

@@ -17,16 +17,16 @@ export const dashboards: Translations['dashboards'] = {
     metrics_other: '{{count}} Kennzahlen',
   },
   welcome: {
-    title: 'Verfolge, was zählt',
+    title: 'Erfasse, was zählt',
     message:
       'Wähle eine Zahl, setze ein Ziel und bleib dran. Alles bleibt auf diesem Gerät.',
     create: 'Erstes Dashboard erstellen',
     ideas: 'Oder starte mit einer Idee',
     spokenIdea: 'Mit {{name}} starten: {{metricNames}}',
-    newPhone: 'Neues Handy?',
+    newDevice: 'Neues Gerät?',
     signIn: 'Anmelden',
     or: 'oder',
-    restore: 'Backup laden',
+    restore: 'Backup wiederherstellen',
   },
   starters: {
     fitness: 'Fitness',
@@ -49,7 +49,7 @@ export const dashboards: Translations['dashboards'] = {
     newWords: 'Vokabeln',
   },
   tile: {
-    addValue: 'Wert zu {{name}} hinzufügen',
+    addValue: 'Wert für {{name}} eintragen',
     moveEarlier: 'Nach vorn verschieben',
     moveLater: 'Nach hinten verschieben',
     moved: '{{name}} ist jetzt an Position {{position}} von {{total}}',
@@ -57,11 +57,11 @@ export const dashboards: Translations['dashboards'] = {
   empty: {
     title: 'Füge deine erste Kennzahl hinzu',
     message:
-      'Eine Kennzahl ist jede Zahl, die du verfolgen willst, etwa Gewicht, Erspartes oder gelesene Seiten.',
+      'Eine Kennzahl ist jede Zahl, die du erfassen möchtest, etwa Gewicht, Erspartes oder gelesene Seiten.',
   },
   missing: {
-    title: 'Dieses Dashboard gibt es nicht mehr',
-    message: 'Vielleicht wurde es auf einem anderen Gerät gelöscht.',
+    title: 'Dashboard entfernt',
+    message: 'Es wurde gelöscht, vielleicht auf einem anderen Gerät.',
     action: 'Zurück zu den Dashboards',
   },
   editor: {

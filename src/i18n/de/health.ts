@@ -64,7 +64,7 @@ export const health: Translations['health'] = {
     scheduled: {
       label: 'Startet bald',
       message:
-        'Der Import beginnt am {{date}}, nach deinem neuesten Wert, damit kein Tag doppelt zählt.',
+        'Der Import beginnt am {{date}}, nach deinem letzten Wert, damit kein Tag doppelt zählt.',
     },
     noAccess: {
       label: 'Kein Zugriff',

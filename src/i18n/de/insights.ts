@@ -7,14 +7,14 @@ export const insights: Translations['insights'] = {
     down: 'Diese Woche {{percent}} niedriger',
     upFromZero: 'Diese Woche gestiegen',
     downFromZero: 'Diese Woche gesunken',
-    detail: 'Im Schnitt {{current}}, zuvor {{previous}}',
+    detail: 'Im Mittel {{current}}, zuvor {{previous}}',
   },
   namedChange: {
     up: '{{name}}: {{percent}} höher',
     down: '{{name}}: {{percent}} niedriger',
     upFromZero: '{{name}} gestiegen',
     downFromZero: '{{name}} gesunken',
-    detail: 'Größte Änderung der Woche',
+    detail: 'Größte Veränderung der Woche',
   },
   streak: {
     title: '{{dayCount}} Tage im Zielbereich',
@@ -23,7 +23,7 @@ export const insights: Translations['insights'] = {
   },
   milestone: {
     title: 'Meilenstein in Gefahr',
-    detail: 'Im Rückstand für {{target}} bis {{date}}',
+    detail: 'Im Rückstand: {{target}} bis {{date}}',
     namedDetail: '{{name}}: {{target}} bis {{date}}',
   },
 };

@@ -2,10 +2,10 @@ import type { Translations } from '../en';
 
 export const metricDetail: Translations['metricDetail'] = {
   edit: 'Kennzahl bearbeiten',
-  addValue: 'Wert hinzufügen',
+  addValue: 'Wert eintragen',
   versusLastWeek: '{{change}} zur Vorwoche',
   trendHint:
-    'Ein Trendpfeil braucht in jeder der letzten zwei Wochen Werte an zwei Tagen.',
+    'Ein Trendpfeil braucht Werte an je zwei Tagen dieser und letzter Woche.',
   emptyMessage: {
     manual: 'Trage den ersten ein, dann beginnt hier dein Diagramm.',
     imported: 'Dein Diagramm beginnt mit dem ersten importierten Wert.',
@@ -51,9 +51,9 @@ export const metricDetail: Translations['metricDetail'] = {
     title: 'Meilensteine',
     add: 'Meilenstein hinzufügen',
     emptyTitle: 'Setze einen Meilenstein',
-    emptyMessage: 'Wähle ein Ziel und ein Datum dafür',
-    showEarlier_one: '{{count}} früheren Meilenstein zeigen',
-    showEarlier_other: '{{count}} frühere Meilensteine zeigen',
+    emptyMessage: 'Wähle ein Ziel und ein Datum',
+    showEarlier_one: '{{count}} früheren Meilenstein anzeigen',
+    showEarlier_other: '{{count}} frühere Meilensteine anzeigen',
   },
   values: {
     title: 'Werte',

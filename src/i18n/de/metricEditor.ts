@@ -9,7 +9,7 @@ export const metricEditor: Translations['metricEditor'] = {
   optional: 'Optional',
   unitLocked: 'Solange die Kennzahl verknüpft ist, bleibt die Einheit fest.',
   unitNotConverted:
-    'Eine neue Einheit rechnet nichts Vorhandenes um. Bisherige Werte und Ziele behalten ihre Zahlen.',
+    'Deine Werte und Ziele werden nicht in die neue Einheit umgerechnet. Die Zahlen bleiben gleich.',
   decimals: 'Dezimalstellen',
   aggregation: {
     label: 'Mehrere Werte an einem Tag',
@@ -30,7 +30,7 @@ export const metricEditor: Translations['metricEditor'] = {
   noLimit: 'Offen',
   rangeInvalid: 'Die Untergrenze darf nicht über der Obergrenze liegen.',
   direction: {
-    label: 'Eine gute Veränderung ist',
+    label: 'Was ist besser?',
     higher: 'Höher',
     lower: 'Niedriger',
   },
@@ -67,7 +67,7 @@ export const metricEditor: Translations['metricEditor'] = {
   },
   delete: {
     action: 'Kennzahl löschen',
-    title: '{{name}} löschen?',
+    title: '„{{name}}“ löschen?',
     message:
       'Auch die Werte, Meilensteine und Erinnerungen werden gelöscht. Das lässt sich nicht rückgängig machen.',
   },

@@ -8,7 +8,7 @@ export const reminders: Translations['reminders'] = {
   switchLabel: 'Erinnerung um {{time}}, {{schedule}}',
   notification: {
     body: 'Wie sieht es aus? Trage deinen neuesten Wert ein.',
-    action: 'Wert hinzufügen',
+    action: 'Wert eintragen',
   },
   schedule: {
     once: 'Einmal · {{day}}',

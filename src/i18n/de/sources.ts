@@ -14,7 +14,7 @@ export const sources: Translations['sources'] = {
     title: '{{name}} erfassen',
     newMetric: 'Neue Kennzahl',
     newMetricHint: 'Fertig eingerichtet, mit bis zu einem Jahr Verlauf',
-    existingMetrics: 'Oder die Werte einer deiner Kennzahlen hinzufügen',
+    existingMetrics: 'Oder in eine vorhandene Kennzahl importieren',
     showAll: 'Aus allen Kennzahlen wählen',
     unavailable: 'Diese Quelle ist nicht mehr verfügbar.',
   },

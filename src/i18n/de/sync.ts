@@ -31,14 +31,14 @@ export const sync: Translations['sync'] = {
     signedOut:
       'Deine Daten sind auf diesem Gerät sicher und werden nach der Anmeldung synchronisiert.',
     expired:
-      'Dein Abo ist abgelaufen. Deine Daten sind auf diesem Gerät sicher und werden wieder synchronisiert, sobald du es erneuerst.',
+      'Rangeline Plus ist abgelaufen. Deine Daten sind auf diesem Gerät sicher und werden wieder synchronisiert, sobald du verlängerst.',
     confirming: 'Sync startet, sobald der Store ihn bestätigt hat.',
     offline:
       'Mach einfach weiter. Deine Änderungen sind gespeichert und werden übertragen, sobald du wieder online bist.',
     retrying:
       'Deine Änderungen sind auf diesem Gerät sicher. Rangeline versucht es von selbst erneut.',
   },
-  lastSync: 'Zuletzt synchronisiert {{timeAgo}}',
+  lastSync: 'Letzter Sync {{timeAgo}}',
   progress: {
     upload: '{{completed}} von {{total}} hochgeladen',
     download: '{{completed}} von {{total}} geladen',

@@ -80,7 +80,7 @@ export const account = {
     withoutPlus: 'Signed in. Sync needs Rangeline Plus.',
   },
   errors: {
-    offline: 'You are offline. Connect and try again.',
+    offline: 'You are offline. Connect to the internet and try again.',
     unreachable:
       'Rangeline could not be reached. Check your connection and try again.',
     invalid_code:

@@ -6,7 +6,7 @@ export const assistant = {
   tokenCount_one: '{{count}} token',
   tokenCount_other: '{{count}} tokens',
   subscriptionEnded:
-    'Rangeline Plus has ended, so assistants have no access until you renew.',
+    'Rangeline Plus has expired, so assistants have no access until you renew.',
   empty: {
     title: 'Talk about your numbers',
     message:
@@ -17,12 +17,12 @@ export const assistant = {
     read: {
       prompt: 'How is my weight going?',
       reply:
-        '74.5\u00A0kg: in range, down 1.2% this week and on track for your goal.',
+        '74.5\u00A0kg: in range, down 1.2% this week and on track for your milestone.',
     },
     write: { prompt: 'Log 74.2', reply: 'Added 74.2\u00A0kg to Weight.' },
   },
   steps: {
-    create: { title: 'Create a token', hint: 'It is a key for one assistant' },
+    create: { title: 'Create a token', hint: 'One for each assistant' },
     paste: {
       title: 'Paste it into your assistant',
       hint: 'It must support MCP with a token',

@@ -159,7 +159,7 @@ export const backup = {
     offline: {
       title: 'You are offline',
       message:
-        'Your account has to sync before a restore. Connect and try again.',
+        'Your account has to sync before a restore. Connect to the internet and try again.',
     },
     syncFailed: {
       title: 'Sync did not finish',

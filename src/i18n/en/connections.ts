@@ -53,7 +53,7 @@ export const connections = {
     slow: '{{name}} is slow to answer. New values appear as soon as it does.',
     overdue: 'There may be newer values at {{name}} than the ones you see.',
     paused:
-      'Rangeline Plus has ended, so imports are paused. Your values are safe, and the gap fills in when you renew.',
+      'Rangeline Plus has expired, so imports are paused. Your values are safe, and the gap fills in when you renew.',
     disconnected:
       '{{name}} is disconnected, so no new values arrive. Connect it again and the gap fills in.',
     retryAt: '{{cause}} We will try again at {{time}}.',
@@ -72,7 +72,8 @@ export const connections = {
     },
     client_rejected: {
       title: 'Problem on our side',
-      cause: '{{name}} did not recognize Rangeline. You need to do nothing.',
+      cause:
+        '{{name}} did not recognize Rangeline. You do not need to do anything.',
     },
     incompatible_unit: {
       title: 'A unit does not fit',

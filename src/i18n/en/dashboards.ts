@@ -21,7 +21,7 @@ export const dashboards = {
     create: 'Create your first dashboard',
     ideas: 'Or start from an idea',
     spokenIdea: 'Start with {{name}}: {{metricNames}}',
-    newPhone: 'New phone?',
+    newDevice: 'New device?',
     signIn: 'Sign in',
     or: 'or',
     restore: 'restore a backup',
@@ -55,11 +55,11 @@ export const dashboards = {
   empty: {
     title: 'Add your first metric',
     message:
-      'A metric is any number you want to follow, such as weight, savings or pages read.',
+      'A metric is any number you want to track, such as weight, savings or pages read.',
   },
   missing: {
-    title: 'This dashboard is gone',
-    message: 'It may have been deleted on another device.',
+    title: 'Dashboard removed',
+    message: 'It was deleted, perhaps on another device.',
     action: 'Back to dashboards',
   },
   editor: {

@@ -25,7 +25,8 @@ export const deletion = {
   accountAction: 'Delete account and data',
   success: 'All your data was deleted',
   errors: {
-    offline: 'You are offline, so nothing was deleted. Connect and try again.',
+    offline:
+      'You are offline, so nothing was deleted. Connect to the internet and try again.',
     signedOut: 'You were signed out, so nothing on this device was deleted.',
     unconfirmed:
       'Rangeline did not confirm the deletion, so nothing on this device was deleted. Try again in a moment.',

@@ -14,7 +14,7 @@ export const entry = {
   useAmount: 'Use {{value}}',
   imported: 'From {{source}}. Later imports keep your changes.',
   tooFarAhead: 'The date can be at most one day ahead.',
-  tooEarly: 'Pick a date after January 1, {{year}}.',
+  tooEarly: 'Choose a date after January 1, {{year}}.',
   delete: 'Delete value',
   deleted: 'Deleted {{value}}',
   removedTitle: 'Value removed',

@@ -21,7 +21,7 @@ export const insights = {
   },
   milestone: {
     title: 'Milestone at risk',
-    detail: 'Behind for {{target}} by {{date}}',
+    detail: 'Behind on {{target}} by {{date}}',
     namedDetail: '{{name}}: {{target}} by {{date}}',
   },
 };

@@ -3,7 +3,7 @@ export const metricDetail = {
   addValue: 'Add value',
   versusLastWeek: '{{change}} vs last week',
   trendHint:
-    'A trend arrow needs values on two days in each of the last two weeks.',
+    'A trend arrow needs values on two days this week and two last week.',
   emptyMessage: {
     manual: 'Add one, and your chart starts here.',
     imported: 'Your chart starts with the first imported value.',
@@ -39,7 +39,7 @@ export const metricDetail = {
       year: 'Daily average by year',
     },
     emptyTitle: 'No values in this period',
-    emptyMessage: 'Add one, or pick a longer period.',
+    emptyMessage: 'Add one, or choose a longer period.',
     spokenDates: 'Chart from {{start}} to {{end}}',
     spokenStatistics:
       'Lowest {{lowest}}, average {{average}}, highest {{highest}}',
@@ -49,7 +49,7 @@ export const metricDetail = {
     title: 'Milestones',
     add: 'Add milestone',
     emptyTitle: 'Set a milestone',
-    emptyMessage: 'Pick a target and a date to reach it by',
+    emptyMessage: 'Choose a target and a date',
     showEarlier_one: 'Show {{count}} earlier milestone',
     showEarlier_other: 'Show {{count}} earlier milestones',
   },

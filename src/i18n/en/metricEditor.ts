@@ -7,7 +7,7 @@ export const metricEditor = {
   optional: 'Optional',
   unitLocked: 'The unit cannot change while the metric is linked.',
   unitNotConverted:
-    'Changing the unit does not convert anything you already have. Those values and targets keep their numbers.',
+    'Changing the unit does not convert your values and targets. They keep their numbers.',
   decimals: 'Decimals',
   aggregation: {
     label: 'Several values in one day',
@@ -61,7 +61,7 @@ export const metricEditor = {
   },
   delete: {
     action: 'Delete metric',
-    title: 'Delete {{name}}?',
+    title: 'Delete “{{name}}”?',
     message:
       'Its values, milestones and reminders will be deleted too. This cannot be undone.',
   },

@@ -28,7 +28,7 @@ export const sync = {
     off: 'Everything stays on this device. Rangeline Plus keeps your devices in sync.',
     signedOut: 'Your data is safe on this device, and syncs once you sign in.',
     expired:
-      'Your subscription has ended. Your data is safe on this device, and syncs again when you renew.',
+      'Rangeline Plus has expired. Your data is safe on this device, and syncs again when you renew.',
     confirming: 'Sync starts as soon as the store has confirmed it.',
     offline:
       'Keep going. Your changes are saved, and sync when you are back online.',

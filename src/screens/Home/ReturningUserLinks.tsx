@@ -27,7 +27,7 @@ export function ReturningUserLinks(): ReactElement {
   return (
     <View style={styles.sentence}>
       <Text variant="label" color="textMuted">
-        {t('dashboards.welcome.newPhone')}
+        {t('dashboards.welcome.newDevice')}
       </Text>
       <InlineLink
         label={t('dashboards.welcome.signIn')}

@@ -40,7 +40,7 @@ it('rejects a time before 1900', () => {
   const time = { recordedAt: '1899-12-31T23:30:00.000Z', utcOffsetMinutes: 60 };
 
   expect(parseForm({ time }).error.issues[0].message).toBe(
-    'Pick a date after January 1, 1900.',
+    'Choose a date after January 1, 1900.',
   );
 });
 

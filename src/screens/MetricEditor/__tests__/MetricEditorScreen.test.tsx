@@ -139,7 +139,7 @@ it('says that a new unit converts nothing, and converts nothing', async () => {
   const { services } = await renderWeight();
 
   await fillField('Unit', 'lb');
-  await screen.findByText(/^Changing the unit does not convert anything/);
+  await screen.findByText(/^Changing the unit does not convert your values/);
   await pressButton('Save');
 
   expect(listVisibleValues(services)).toEqual([74.2]);

@@ -73,7 +73,7 @@ it('requires a scope', async () => {
 
 it.each([
   [409, 'token_limit_reached', /^You can have 20 tokens/],
-  [402, 'subscription_required', /^Rangeline Plus has ended/],
+  [402, 'subscription_required', /^Rangeline Plus has expired/],
   [500, 'internal_error', /^That did not work/],
 ])('keeps the form after %i %s', async (status, code, message) => {
   const { server } = await openEditor();
