@@ -48,7 +48,7 @@ export function Paywall({ notice, ...actions }: PurchaseActions): ReactElement {
             />
           ))}
         </ListCard>
-        <PriceCard product={product} />
+        {!actions.needsRestore && <PriceCard product={product} />}
         {notice && <Banner {...notice} />}
         {product === 'unavailable' && !notice && (
           <Banner
