@@ -2,7 +2,6 @@ import { getCompatibleUnits } from '@rangeline/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useReading } from '../components/metric/useReading';
 import { ValueText } from '../components/metric/ValueText';
 import { ListRow } from '../components/ui';
@@ -47,9 +46,7 @@ export function LinkedMetricRow({
       subtitle={subtitle}
       maxSubtitleLines={2}
       accessory={
-        <View style={styles.value}>
-          <ValueText valueText={valueText} unit={metric.unit} maxLength={10} />
-        </View>
+        <ValueText valueText={valueText} unit={metric.unit} maxLength={10} />
       }
       onPress={() =>
         navigation.navigate('MetricDetail', { metricId: metric.id })
@@ -96,7 +93,3 @@ export function SourceRow({ source, hasIcon }: SourceRowProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  value: { maxWidth: '35%' },
-});

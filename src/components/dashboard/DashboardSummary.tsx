@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DashboardInput, TrackedMetric } from '../../store/tracker';
-import { LIMITED_FONT_SCALE, resolvePaletteColor, spacing } from '../../theme';
+import { resolvePaletteColor, spacing } from '../../theme';
 import { StatusDot } from '../metric/StatusDot';
 import { IconTile, resolveIconName, Text } from '../ui';
 import { describeTargetCounts } from './describeTargetCounts';
@@ -35,7 +35,6 @@ export function DashboardSummary({
         <Text
           variant={isScreenTitle ? 'title' : 'heading'}
           role={isScreenTitle ? 'heading' : undefined}
-          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={isScreenTitle && isLongName && styles.longTitle}
         >
           {dashboard.name}

@@ -15,7 +15,7 @@ export const useControlStyles = createStylesHook(({ colors }) => ({
   },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
-  value: { flex: 1 },
+  value: { flex: 1, paddingVertical: spacing.md },
   /** Icon buttons bring their own padding, so they reach the edge of the box. */
   trailingButtons: {
     flexDirection: 'row',

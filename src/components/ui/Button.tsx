@@ -9,7 +9,7 @@ import {
   radii,
   sizes,
   spacing,
-  useFontScale,
+  useIsLargeText,
   useTheme,
   type ColorName,
 } from '../../theme';
@@ -60,7 +60,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { background, foreground } = VARIANT_COLORS[variant];
-  const iconSize = 14 * useFontScale();
+  // A large label needs the whole width.
+  const isIconHidden = useIsLargeText() || isLoading;
   return (
     <Touchable
       aria-label={spokenLabel}
@@ -76,8 +77,8 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
-      {icon && !isLoading && (
-        <Icon name={icon} size={iconSize} color={foreground} />
+      {icon && !isIconHidden && (
+        <Icon name={icon} size={14} color={foreground} />
       )}
       <Text
         weight={background ? 'semiBold' : 'medium'}

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, useIsLargeText, type ColorName } from '../../theme';
+import { spacing, useFontScale, type ColorName } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// With less room for the texts, `detail` and `accessory` move below them.
+const MIN_TEXT_WIDTH = 96;
 
 interface ListRowProps {
   title: string;
@@ -14,7 +17,7 @@ interface ListRowProps {
   maxSubtitleLines?: number;
   icon?: IconName;
   iconColor?: ColorName;
-  /** Muted text at the end of the row or, with large text, below the title. */
+  /** Muted text at the end of the row. */
   detail?: string;
   /** A badge, value or control at the end of the row. */
   accessory?: ReactNode;
@@ -37,36 +40,32 @@ export function ListRow({
   hasChevron = onPress !== undefined,
   spokenLabel,
 }: ListRowProps): ReactElement {
-  const isLargeText = useIsLargeText();
-  const detailText = detail ? (
-    <Text
-      variant="label"
-      color="textMuted"
-      style={!isLargeText && styles.trailingDetail}
-    >
-      {detail}
-    </Text>
-  ) : null;
+  const flexBasis = MIN_TEXT_WIDTH * useFontScale();
   const content = (
     <>
       {icon && <IconTile icon={icon} color={iconColor} />}
-      <View style={styles.texts}>
-        <Text weight="medium" color={titleColor}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text
-            variant="caption"
-            color="textMuted"
-            numberOfLines={maxSubtitleLines}
-          >
-            {subtitle}
+      <View style={styles.body}>
+        <View style={[styles.texts, { flexBasis }]}>
+          <Text weight="medium" color={titleColor}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text
+              variant="caption"
+              color="textMuted"
+              numberOfLines={maxSubtitleLines}
+            >
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {detail ? (
+          <Text variant="label" color="textMuted" style={styles.detail}>
+            {detail}
           </Text>
         ) : null}
-        {isLargeText && detailText}
+        {accessory}
       </View>
-      {!isLargeText && detailText}
-      {accessory}
       {hasChevron && <Icon name="chevron-right" size={12} color="neutral" />}
     </>
   );
@@ -93,6 +92,14 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: 10,
   },
-  texts: { flex: 1 },
-  trailingDetail: { maxWidth: '40%', textAlign: 'right' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  detail: { flexShrink: 1 },
 });

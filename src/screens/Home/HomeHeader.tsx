@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, Text } from '../../components/ui';
 import { useHomeNavigation } from '../../navigation/useHomeNavigation';
 import { useFormatter } from '../../store/hooks';
-import { spacing } from '../../theme';
+import { LIMITED_FONT_SCALE, spacing } from '../../theme';
 
 // A larger title would not fit beside the buttons in a 320-point window.
 const MAX_TITLE_FONT_SCALE = 1.05;
@@ -14,7 +14,11 @@ export function HomeHeader(): ReactElement {
   return (
     <View style={styles.header}>
       <View style={styles.texts}>
-        <Text variant="caption" color="textMuted">
+        <Text
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
           {formatDate(currentDate, 'full')}
         </Text>
         <Text

@@ -4,12 +4,13 @@ import { Banner } from '../../components/ui';
 import type { MetricEditor } from './useMetricEditor';
 
 export function UnitChangeBanner({
-  editor: { trackedMetric, values, initialValues },
+  editor: { trackedMetric, values },
 }: {
   editor: MetricEditor;
 }): ReactElement | null {
   const { t } = useTranslation();
-  if (!trackedMetric || values.unit.trim() === initialValues.unit) {
+  const previousUnit = trackedMetric?.metric.unit;
+  if (!previousUnit || values.unit.trim() === previousUnit) {
     return null;
   }
   return <Banner tone="warning" message={t('metricEditor.unitNotConverted')} />;

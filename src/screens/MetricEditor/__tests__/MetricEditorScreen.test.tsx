@@ -135,6 +135,14 @@ it('keeps a field that changed elsewhere while the editor was open', async () =>
   });
 });
 
+it('shows no conversion warning for the first unit of a metric', async () => {
+  await renderWeight({ unit: '' });
+
+  await fillField('Unit', 'kg');
+
+  expect(screen.queryByText(/^Changing the unit/)).toBeNull();
+});
+
 it('says that a new unit converts nothing, and converts nothing', async () => {
   const { services } = await renderWeight();
 
