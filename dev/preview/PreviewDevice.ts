@@ -27,7 +27,7 @@ export const DEVICE_START_EVENT = 'devicestart';
 declare global {
   interface Window {
     /** Set by a test before the page loads. */
-    deviceSettings?: DeviceSettings;
+    deviceSettings?: Partial<DeviceSettings>;
     previewDevice?: PreviewDevice;
   }
 }

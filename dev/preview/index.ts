@@ -1,23 +1,27 @@
 import './reactNativeVersion';
 import { startDevice } from './device/startDevice';
 import { startHost } from './host/startHost';
+import type { DeviceSettings } from './PreviewDevice';
 
-const backendUrl = document.documentElement.dataset.backendUrl ?? '';
+const settings: DeviceSettings = {
+  backendUrl: document.documentElement.dataset.backendUrl ?? '',
+  hasSystemBars: window.frameElement !== null,
+  ...window.deviceSettings,
+};
 
-function startTopLevelPage(): void {
+function startResponsivePage(): void {
   const wideWindowQuery = window.matchMedia('(min-width: 860px)');
   wideWindowQuery.addEventListener('change', () => window.location.reload());
   if (wideWindowQuery.matches) {
     startHost();
   } else {
-    startDevice({ backendUrl, hasSystemBars: false });
+    startDevice(settings);
   }
 }
 
-if (window.deviceSettings) {
-  startDevice(window.deviceSettings);
-} else if (window.frameElement) {
-  startDevice({ backendUrl, hasSystemBars: true });
+// A window with system bars is a device's screen at any width: the host's iframe, or a test's device.
+if (settings.hasSystemBars) {
+  startDevice(settings);
 } else {
-  startTopLevelPage();
+  startResponsivePage();
 }

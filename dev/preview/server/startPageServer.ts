@@ -38,7 +38,7 @@ function readProjectFile(path: string): Buffer {
   return readFileSync(new URL(`.${path}`, PROJECT_ROOT));
 }
 
-/** Any other path is a deep link into the app and gets the page, unless the request asks for JSON. */
+/** Any other path is a deep link into the app and gets the page. */
 export async function startPageServer(
   { port, backendUrl }: PageServerOptions,
   serveBundle: RequestListener,
@@ -54,8 +54,6 @@ export async function startPageServer(
     } else if (STATIC_PATHS.includes(path)) {
       response.setHeader('Content-Type', CONTENT_TYPES[extname(path)]);
       response.end(readProjectFile(path));
-    } else if (request.headers.accept?.includes('application/json')) {
-      response.writeHead(404).end();
     } else {
       response.setHeader('Content-Type', 'text/html').end(page);
     }

@@ -25,7 +25,12 @@ export interface DeviceOptions
 }
 
 interface TestFixtures {
-  /** Each call opens a new device. An uncaught error in its page fails the test. */
+  /** Gives a context's pages the test's backend and clock. An uncaught error in them fails the test. */
+  prepareContext(
+    context: BrowserContext,
+    settings?: Partial<DeviceSettings>,
+  ): Promise<void>;
+  /** Each call opens a new device. */
   openDevice(options?: DeviceOptions): Promise<Device>;
 }
 
@@ -58,38 +63,42 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
-  async openDevice({ browser, backend, clockOffsetMs }, provide) {
-    const contexts: BrowserContext[] = [];
+  async prepareContext({ backend, clockOffsetMs }, provide) {
     const pageErrors: string[] = [];
+    await provide(async (context, settings) => {
+      context.on('weberror', webError => {
+        const { stack, message } = webError.error();
+        pageErrors.push(stack ?? message);
+      });
+      await context.addInitScript(
+        deviceSettings => {
+          window.deviceSettings = deviceSettings;
+        },
+        { backendUrl: backend.url, clockOffsetMs, ...settings },
+      );
+    });
+    expect(pageErrors).toEqual([]);
+  },
 
+  async context({ context, prepareContext }, provide) {
+    await prepareContext(context);
+    await provide(context);
+  },
+
+  async openDevice({ browser, prepareContext }, provide) {
+    const contexts: BrowserContext[] = [];
     await provide(
       async ({ path = '', dataSet, rows, ...contextOptions } = {}) => {
         const context = await browser.newContext(contextOptions);
         contexts.push(context);
+        await prepareContext(context, { hasSystemBars: true, dataSet, rows });
         const page = await context.newPage();
-        page.on('pageerror', error =>
-          pageErrors.push(error.stack ?? error.message),
-        );
-        await page.addInitScript(
-          settings => {
-            window.deviceSettings = settings;
-          },
-          {
-            backendUrl: backend.url,
-            hasSystemBars: true,
-            clockOffsetMs,
-            dataSet,
-            rows,
-          },
-        );
         await page.goto(`/${path}`);
         const device = new Device(page);
         await device.getHandle();
         return device;
       },
     );
-
     await Promise.all(contexts.map(context => context.close()));
-    expect(pageErrors).toEqual([]);
   },
 });
