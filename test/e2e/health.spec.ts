@@ -1,5 +1,5 @@
 import { buildSample } from '../createHealthFixture';
-import { expect, test } from './harness';
+import { expect, reloadHostPage, test } from './harness';
 import { changeHealthStore } from './healthActions';
 
 test('a steps link survives a restart and imports at the launch', async ({
@@ -49,7 +49,7 @@ test.describe('in a wide window', () => {
 
     await page.getByRole('switch', { name: 'Deny health access' }).click();
     await app.getByRole('button', { name: 'Allow access' }).last().waitFor();
-    await page.reload();
+    await reloadHostPage(page);
 
     await expect(app.getByLabel('No access').first()).toBeVisible();
   });

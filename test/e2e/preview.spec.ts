@@ -1,5 +1,5 @@
 import { SAMPLE_IDS } from '../../dev/sampleData';
-import { expect, test } from './harness';
+import { expect, reloadHostPage, test } from './harness';
 
 const EMPTY_STATE_BUTTON = { name: 'Create your first dashboard' };
 
@@ -32,7 +32,7 @@ test.describe('in a wide window', () => {
   });
 
   test('the sample data survives a reload', async ({ page }) => {
-    await page.reload();
+    await reloadHostPage(page);
 
     await expect(page.frameLocator('iframe').getByText('9,412')).toBeVisible();
   });
