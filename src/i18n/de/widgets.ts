@@ -12,7 +12,7 @@ export const widgets: Translations['widgets'] = {
   },
   pins: {
     title: 'Angeheftete Kennzahlen',
-    hint: 'Widgets starten mit deinen ersten vier angehefteten Kennzahlen. Bis du eine anheftest, zeigen sie die obersten dieser Liste.',
+    hint: 'Hefte bis zu vier für deine Widgets an. Sonst zeigen sie deine ersten Kennzahlen.',
     pinMetric: '{{name}} anheften',
   },
   empty: {

@@ -10,7 +10,7 @@ export const widgets = {
   },
   pins: {
     title: 'Pinned metrics',
-    hint: 'Widgets start with your first four pinned metrics. Until you pin one, they show the top of this list.',
+    hint: 'Pin up to four for your widgets. Without pins, they show your first metrics.',
     pinMetric: 'Pin {{name}}',
   },
   empty: {

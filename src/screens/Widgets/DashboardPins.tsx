@@ -21,7 +21,7 @@ export const DashboardPins = memo(function DashboardPinsCard({
 }): ReactElement | null {
   const { t } = useTranslation();
   const { tracker } = useServices();
-  const guardWrite = useGuardedWrite();
+  const attemptWrite = useGuardedWrite();
   const trackedMetrics = useDashboardMetrics(dashboard.id);
 
   if (trackedMetrics.length === 0) {
@@ -42,7 +42,7 @@ export const DashboardPins = memo(function DashboardPinsCard({
                 label={t('widgets.pins.pinMetric', { name: metric.name })}
                 isOn={metric.widgetPinned}
                 onChange={widgetPinned =>
-                  guardWrite(() =>
+                  attemptWrite(() =>
                     tracker.updateMetric(metric.id, { widgetPinned }),
                   )
                 }

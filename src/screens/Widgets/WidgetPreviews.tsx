@@ -11,10 +11,11 @@ import {
   TINT_OPACITY,
 } from '../../theme';
 import { GridPreview } from './GridPreview';
+import { ScaledPreview } from './ScaledPreview';
 import { TilePreview } from './TilePreview';
 
 const SMALL_WIDTH = 164;
-const MEDIUM_WIDTH = 350;
+const MEDIUM_WIDTH = 338;
 
 /** The small and the medium widget, as they look with `trackedMetrics`. */
 export function WidgetPreviews({
@@ -44,11 +45,13 @@ export function WidgetPreviews({
           </View>
         </View>
         <View role="group" aria-label={t('widgets.preview.medium')}>
-          {trackedMetrics.length === 1 ? (
-            tile
-          ) : (
-            <GridPreview trackedMetrics={trackedMetrics} />
-          )}
+          <ScaledPreview width={MEDIUM_WIDTH}>
+            {trackedMetrics.length === 1 ? (
+              tile
+            ) : (
+              <GridPreview trackedMetrics={trackedMetrics} />
+            )}
+          </ScaledPreview>
         </View>
       </View>
     </View>

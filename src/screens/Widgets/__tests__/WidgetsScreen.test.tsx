@@ -9,6 +9,9 @@ import {
 import { pressButton, toggleSwitch } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
 
+// A virtualized list renders on a timer, which would fire outside `act`.
+jest.useFakeTimers();
+
 const path = 'widgets';
 const rows = {
   dashboards: [buildDashboard()],
