@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DashboardInput, TrackedMetric } from '../../store/tracker';
-import { resolvePaletteColor, spacing } from '../../theme';
+import {
+  getMaxFontScale,
+  LIMITED_FONT_SCALE,
+  resolvePaletteColor,
+  spacing,
+} from '../../theme';
 import { StatusDot } from '../metric/StatusDot';
 import { IconTile, resolveIconName, Text } from '../ui';
 import { describeTargetCounts } from './describeTargetCounts';
@@ -23,6 +28,7 @@ export function DashboardSummary({
   isScreenTitle = false,
 }: DashboardSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const variant = isScreenTitle ? 'title' : 'heading';
   const isLongName = dashboard.name.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <View style={styles.summary}>
@@ -33,8 +39,11 @@ export function DashboardSummary({
       />
       <View style={styles.texts}>
         <Text
-          variant={isScreenTitle ? 'title' : 'heading'}
+          variant={variant}
           role={isScreenTitle ? 'heading' : undefined}
+          maxFontSizeMultiplier={
+            isLongName ? LIMITED_FONT_SCALE : getMaxFontScale(variant)
+          }
           style={isScreenTitle && isLongName && styles.longTitle}
         >
           {dashboard.name}

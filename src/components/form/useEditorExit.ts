@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/ServicesContext';
-import { useConfirmation } from '../overlay';
+import { hideToast, useConfirmation } from '../overlay';
 import { useGuardedWrite } from './useGuardedWrite';
 
 /** Runs `writeChanges`, then `exitEditor` (by default, back). A failed write keeps the form. */
@@ -34,7 +34,12 @@ export function useEditorExit(hasUnsavedChanges: boolean): WriteAndExit {
 
   return (writeChanges, exitEditor = navigation.goBack) => {
     // A second tap during the closing animation must not save twice.
-    if (!isWritten.current && attemptWrite(writeChanges)) {
+    if (isWritten.current) {
+      return;
+    }
+    // The error of an earlier attempt would cover the next screen's header.
+    hideToast();
+    if (attemptWrite(writeChanges)) {
       isWritten.current = true;
       haptics.playFeedback('success');
       exitEditor();

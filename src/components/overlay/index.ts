@@ -1,4 +1,4 @@
 export { ConfirmationProvider, useConfirmation } from './ConfirmationProvider';
 export { Dialog } from './Dialog';
 export { OptionDialog, type Option } from './OptionDialog';
-export { showToast, ToastHost } from './toast';
+export { hideToast, showToast, ToastHost } from './toast';

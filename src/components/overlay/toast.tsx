@@ -34,6 +34,10 @@ export function showToast(content: ToastContent): void {
   });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastMessage({
   message,
   tone = 'success',
@@ -42,7 +46,7 @@ function ToastMessage({
   const styles = useStyles();
 
   function runAction(): void {
-    Toast.hide();
+    hideToast();
     action?.onPress();
   }
 
@@ -99,5 +103,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderWidth: 1,
     boxShadow: `0 6px 28px -6px ${colors.scrim}`,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
 }));

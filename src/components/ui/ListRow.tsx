@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 // With less room for the texts, `detail` and `accessory` move below them.
-const MIN_TEXT_WIDTH = 96;
+const MIN_TEXT_WIDTH = 106;
 
 interface ListRowProps {
   title: string;

@@ -15,6 +15,7 @@ export const account: Translations['account'] = {
     benefits: 'Sync, Dienste, KI-Zugriff',
     active: 'Aktiv',
     expired: 'Abgelaufen',
+    badge: 'Plus',
     subscribe: 'Plus holen',
     renew: 'Abo verlängern',
     manage: 'Abo verwalten',

@@ -97,7 +97,7 @@ export const health: Translations['health'] = {
     otherDevice: {
       label: 'Anderes Gerät',
       message:
-        'Diese Kennzahl wurde auf einem anderen Gerät verknüpft oder aus einem Backup wiederhergestellt. Dieses Gerät importiert sie nicht.',
+        'Diese Kennzahl wurde auf einem anderen Gerät verknüpft oder aus einem Backup wiederhergestellt. Hier wird sie nicht importiert.',
     },
   },
 };

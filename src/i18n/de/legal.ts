@@ -8,7 +8,7 @@ export const legal: Translations['legal'] = {
     sections: [
       {
         heading: 'Die kostenlose App',
-        body: 'Dashboards, Kennzahlen, Diagramme, Meilensteine, Erinnerungen, Widgets, Gesundheitsimport und Export brauchen weder Konto noch Abo. Ohne Sync haben wir keine Kopie deiner Daten, also exportiere ab und zu ein Backup.',
+        body: 'Dashboards, Kennzahlen, Diagramme, Meilensteine, Erinnerungen, Widgets, Health-Import und Export brauchen weder Konto noch Abo. Ohne Sync haben wir keine Kopie deiner Daten, also exportiere ab und zu ein Backup.',
       },
       {
         heading: 'Rangeline Plus',
@@ -24,7 +24,7 @@ export const legal: Translations['legal'] = {
       },
       {
         heading: 'Deine Daten und dein Konto',
-        body: 'Was du einträgst oder importierst, gehört dir. Wir speichern und verarbeiten es nur für die Funktionen, die du nutzt. Wer deine E-Mails lesen kann, kann sich in deinem Konto anmelden, und wer eines deiner KI-Tokens hat, kann es nutzen. Schütze deshalb beides. Versuche nicht, an fremde Daten zu gelangen oder den Dienst zu überlasten.',
+        body: 'Was du einträgst oder importierst, gehört dir. Wir speichern und verarbeiten es nur für die Funktionen, die du nutzt. Wer deine E-Mails lesen kann, kann sich in deinem Konto anmelden, und wer einen deiner KI-Tokens hat, kann ihn nutzen. Schütze deshalb beides. Versuche nicht, an fremde Daten zu gelangen oder den Dienst zu überlasten.',
       },
       {
         heading: 'Andere Dienste',
@@ -59,11 +59,11 @@ export const legal: Translations['legal'] = {
       },
       {
         heading: 'Verbundene Dienste',
-        body: 'Wenn du einen Dienst verbindest, speichern wir seine Zugangsschlüssel verschlüsselt, dazu deine Kennung dort und eine Liste der letzten Importe, und rufen die Daten ab, die du verfolgen möchtest. Dein Passwort dort sehen wir nie, und wir senden ihm keine deiner Werte. Beim Trennen werden die Schlüssel entfernt; bereits importierte Werte bleiben.',
+        body: 'Wenn du einen Dienst verbindest, speichern wir seine Zugangsschlüssel verschlüsselt, dazu deine Kennung dort und eine Liste der letzten Importe, und rufen die Daten ab, die du erfassen möchtest. Dein Passwort dort sehen wir nie, und wir senden ihm keine deiner Werte. Beim Trennen werden die Schlüssel entfernt; bereits importierte Werte bleiben.',
       },
       {
         heading: 'KI-Assistenten',
-        body: 'Von uns aus senden wir nichts an einen Assistenten. Gibst du einem ein Token, kann er deine Kennzahlen samt Gesundheitswerten lesen oder Werte eintragen, soweit das Token es erlaubt. Für das Gelesene gilt dann die Datenschutzerklärung seines Anbieters. Du kannst ein Token jederzeit widerrufen.',
+        body: 'Von uns aus senden wir nichts an einen Assistenten. Gibst du ihm einen Token, kann er deine Kennzahlen samt Gesundheitswerten lesen oder Werte eintragen, soweit der Token es erlaubt. Für das Gelesene gilt dann die Datenschutzerklärung seines Anbieters. Du kannst einen Token jederzeit widerrufen.',
       },
       {
         heading: 'Export und Löschung',

@@ -33,7 +33,7 @@ export const paywall: Translations['paywall'] = {
     purchaseFailed:
       'Der Kauf hat nicht geklappt. Prüfe deine Verbindung und Zahlungsmethode und versuche es erneut.',
     nothingToRestore:
-      'Dieses Store-Konto hat kein aktives Abo. Wenn du woanders abonniert hast, melde dich mit jener E-Mail-Adresse an.',
+      'Dieses Store-Konto hat kein aktives Abo. Wenn du woanders abonniert hast, melde dich mit derselben E-Mail-Adresse an.',
     restoreFailed:
       'Dein Kauf ließ sich nicht wiederherstellen. Prüfe deine Verbindung und versuche es erneut.',
     inUse:

@@ -13,6 +13,7 @@ export const account = {
     benefits: 'Sync, services, AI access',
     active: 'Active',
     expired: 'Expired',
+    badge: 'Plus',
     subscribe: 'Get Plus',
     renew: 'Renew subscription',
     manage: 'Manage subscription',

@@ -37,7 +37,7 @@ export const authorization = {
         'Sign in with the {{name}} account you used before. To switch accounts, disconnect {{name}} first.',
     },
     subscriptionEnded: {
-      title: 'Rangeline Plus has ended',
+      title: 'Rangeline Plus has expired',
       message: 'Renew it to connect {{name}}.',
     },
     unknown: {

@@ -23,7 +23,7 @@ export const health = {
   intro:
     'Choose what to track. Up to a year of history arrives right away, and new values whenever you open Rangeline.',
   summary: {
-    notLinked: 'Nothing linked on this phone',
+    notLinked: 'Nothing linked on this device',
     importing: 'Importing history · {{percent}}%',
     neverImported: 'Nothing imported yet',
     imported: 'Last import {{time}}',
@@ -34,7 +34,7 @@ export const health = {
   unlinkHint: 'To stop an import, edit its metric. The values stay.',
   actions: {
     importNow: 'Import now',
-    importHere: 'Import on this phone',
+    importHere: 'Import on this device',
     allowAccess: 'Allow access',
     openSettings: 'Open {{store}}',
     update: 'Get {{store}}',
@@ -93,7 +93,7 @@ export const health = {
     otherDevice: {
       label: 'Other device',
       message:
-        'This metric was linked on another device or restored from a backup. This phone does not import it.',
+        'This metric was linked on another device or restored from a backup. It is not imported here.',
     },
   },
 };

@@ -37,7 +37,7 @@ export const metricEditor = {
     label: 'Values come from',
     kinds: { manual: 'Me', health: 'Health', external: 'A service' },
     choose: 'Choose what to import',
-    required: 'Choose what to import, or switch to Me.',
+    required: 'Choose what to import, or switch to “Me”.',
     unlinked: 'Imports will stop. The values you already have stay.',
     title: '{{origin}} · {{name}}',
     unknown: 'Linked source',

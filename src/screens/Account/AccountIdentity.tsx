@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccountState } from '../../account/hooks';
 import { IconTile, Text } from '../../components/ui';
 import { useFormatter } from '../../store/hooks';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useIsLargeText } from '../../theme';
 import { describePlan } from './describePlan';
 
 /** The email address and the plan. */
@@ -14,11 +14,16 @@ export function AccountIdentity({
 }): ReactElement {
   const formatter = useFormatter();
   const accountState = useAccountState();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
       <IconTile icon="user" color="accent" size={sizes.touchTarget} />
       <View style={styles.texts}>
-        <Text weight="medium" numberOfLines={1} ellipsizeMode="middle">
+        <Text
+          weight="medium"
+          numberOfLines={isLargeText ? undefined : 1}
+          ellipsizeMode="middle"
+        >
           {accountState.account?.email ?? formatter.t('account.signedOutTitle')}
         </Text>
         <Text variant="caption" color="textMuted">

@@ -14,8 +14,10 @@ import {
   type IconName,
   type Tone,
 } from '../../components/ui';
-import { spacing } from '../../theme';
+import { spacing, useFontScale } from '../../theme';
 import { RevokeButton } from './RevokeButton';
+
+const MIN_DETAILS_WIDTH = 120;
 
 const STATE_TONES: Record<TokenState, Tone> = {
   active: 'success',
@@ -50,6 +52,7 @@ function DetailLine({
 export function TokenCard({ token }: { token: AssistantToken }): ReactElement {
   const { t } = useTranslation();
   const { state, lastUse, access, expiry } = useTokenDescription(token);
+  const flexBasis = MIN_DETAILS_WIDTH * useFontScale();
   return (
     <Card>
       <CardHeading
@@ -66,7 +69,7 @@ export function TokenCard({ token }: { token: AssistantToken }): ReactElement {
       />
       <Divider />
       <View style={styles.footer}>
-        <View style={styles.details}>
+        <View style={[styles.details, { flexBasis }]}>
           <DetailLine icon="shield-halved" text={access} />
           <DetailLine icon="hourglass-half" text={expiry} />
         </View>
@@ -83,7 +86,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  details: { flexGrow: 1, flexBasis: 120, gap: spacing.xs },
+  details: { flexGrow: 1, gap: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   icon: { width: 14, alignItems: 'center' },
   text: { flexShrink: 1 },

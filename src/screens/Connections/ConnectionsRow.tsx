@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PlusBadge } from '../../components/account/PlusBadge';
 import { Badge, ListRow } from '../../components/ui';
 import { listConnections } from '../../connections/connectionState';
 import { useProviders } from '../../connections/hooks';
@@ -18,8 +19,10 @@ export function ConnectionsRow(): ReactElement {
       iconColor="teal"
       detail={hasCount ? String(connections.length) : undefined}
       accessory={
-        hasProblem && (
+        hasProblem ? (
           <Badge label={t('connections.states.error.badge')} tone="warning" />
+        ) : (
+          <PlusBadge />
         )
       }
       onPress={() => navigation.navigate('Connections')}

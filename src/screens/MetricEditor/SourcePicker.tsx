@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PlusBadge } from '../../components/account/PlusBadge';
 import { OptionDialog } from '../../components/overlay';
 import { ListRow } from '../../components/ui';
 import { useSources, type Source, type SourceKind } from '../../sources';
@@ -85,6 +86,7 @@ export function SourcePicker(props: SourcePickerProps): ReactElement {
     <>
       <ListRow
         {...describeSelection(props, linkableSources, t)}
+        accessory={kind === 'external' && <PlusBadge />}
         onPress={openPicker}
       />
       {isDialogOpen && (

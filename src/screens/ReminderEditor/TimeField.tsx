@@ -56,5 +56,5 @@ export function TimeField({ control }: ReminderFieldProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  box: { paddingVertical: spacing.md, paddingLeft: spacing.lg },
+  box: { paddingLeft: spacing.lg },
 });

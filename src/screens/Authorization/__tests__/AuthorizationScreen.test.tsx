@@ -97,7 +97,7 @@ it.each([
   [400, 'authorization_expired', 'That took too long'],
   [409, 'provider_account_mismatch', 'That is a different account'],
   [502, 'provider_unavailable', 'Demo Scale is not answering'],
-  [402, 'subscription_required', 'Rangeline Plus has ended'],
+  [402, 'subscription_required', 'Rangeline Plus has expired'],
 ])('explains %i %s as "%s"', async (status, code, expectedTitle) => {
   const { server } = await openConsentPage();
   server.addRoute(COMPLETE_ENDPOINT, () => {

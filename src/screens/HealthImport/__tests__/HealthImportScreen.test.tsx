@@ -136,12 +136,12 @@ it('lists the types once an unavailable store is available', async () => {
 
 describe('a metric that was linked on another device', () => {
   it.each(['health', `metrics/${METRIC_ID}`])(
-    'says so at %s and imports on this phone',
+    'says so at %s and imports on this device',
     async path => {
       const { services } = await renderHealth({ path, isLinked: false });
       await screen.findByText(/linked on another device/);
 
-      await pressButton('Import on this phone');
+      await pressButton('Import on this device');
 
       expect(listVisibleValues(services)).toEqual([4300]);
     },

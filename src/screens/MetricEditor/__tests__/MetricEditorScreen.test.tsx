@@ -135,6 +135,18 @@ it('keeps a field that changed elsewhere while the editor was open', async () =>
   });
 });
 
+it('removes the source error once the corrected form is saved', async () => {
+  await renderWeight();
+  await selectOption('A service');
+  await pressButton('Save');
+  await screen.findAllByText(/^Choose what to import/);
+
+  await selectOption('Me');
+  await pressButton('Save');
+
+  expect(screen.queryByText(/^Choose what to import/)).toBeNull();
+});
+
 it('shows no conversion warning for the first unit of a metric', async () => {
   await renderWeight({ unit: '' });
 

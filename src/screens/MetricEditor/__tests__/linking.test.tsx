@@ -135,7 +135,7 @@ describe('in the editor', () => {
     await pressButton('Save');
 
     expect(
-      screen.getAllByText('Choose what to import, or switch to Me.')[0],
+      screen.getAllByText('Choose what to import, or switch to “Me”.')[0],
     ).toBeOnTheScreen();
   });
 
