@@ -1,4 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { baseConfig } from './harness/baseConfig';
 
-export default defineConfig(baseConfig, { testMatch: '*.spec.ts' });
+export default defineConfig(baseConfig, {
+  testDir: '..',
+  testMatch: '*.spec.ts',
+});
