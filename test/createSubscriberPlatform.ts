@@ -11,7 +11,7 @@ import {
   type TestPlatformOptions,
 } from './createTestPlatform';
 
-export const EMAIL = 'name@example.com';
+const EMAIL = 'name@example.com';
 
 export interface ServerPlatformOptions extends TestPlatformOptions {
   /** Pass another device's server to share it. */

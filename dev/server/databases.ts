@@ -7,7 +7,7 @@ const DEFAULT_DATABASE_URL =
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** PostgreSQL is not ready for this project. `message` is one line with the cause and the fix. */
-export class DatabaseSetupError extends Error {
+class DatabaseSetupError extends Error {
   constructor(message: string) {
     super(message);
     // The fault is in the environment, so a stack trace would only hide the message.

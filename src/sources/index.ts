@@ -1,5 +1,5 @@
 export { ActionRow } from './ActionRow';
-export { findCompatibleUnit, getLinkUnit } from './linkUnit';
+export { findCompatibleUnit } from './linkUnit';
 export {
   isLinkedTo,
   type Source,

@@ -37,7 +37,7 @@ export const BACKENDS: { name: string; startBackend(): Promise<Backend> }[] = [
   },
 ];
 
-export function createEmail() {
+function createEmail() {
   return `${randomUUID()}@example.com`;
 }
 

@@ -9,7 +9,10 @@ export type HttpClient = ReturnType<typeof createHttpClient>;
 
 /** A client that resolves for every status, so that tests can assert on refusals. */
 export function createHttpClient(baseUrl: string, token?: string) {
-  async function send(path: string, init: RequestInit): Promise<TestResponse> {
+  async function sendRequest(
+    path: string,
+    init: RequestInit,
+  ): Promise<TestResponse> {
     const response = await fetch(baseUrl + path, {
       ...init,
       headers: {
@@ -25,8 +28,8 @@ export function createHttpClient(baseUrl: string, token?: string) {
 
   function sendJson(method: string, path: string, body: unknown, headers = {}) {
     return body === undefined
-      ? send(path, { method, headers })
-      : send(path, {
+      ? sendRequest(path, { method, headers })
+      : sendRequest(path, {
           method,
           headers: { 'content-type': 'application/json', ...headers },
           body: JSON.stringify(body),
@@ -34,9 +37,9 @@ export function createHttpClient(baseUrl: string, token?: string) {
   }
 
   return {
-    send,
-    get: (path: string) => send(path, { method: 'GET' }),
-    delete: (path: string) => send(path, { method: 'DELETE' }),
+    sendRequest,
+    get: (path: string) => sendRequest(path, { method: 'GET' }),
+    delete: (path: string) => sendRequest(path, { method: 'DELETE' }),
     post: (path: string, body?: unknown, headers?: Record<string, string>) =>
       sendJson('POST', path, body, headers),
     put: (path: string, body: unknown) => sendJson('PUT', path, body),

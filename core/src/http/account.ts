@@ -40,7 +40,7 @@ export const signInCodeSchema = z
     `Code must have ${SIGN_IN_CODE_LENGTH} digits`,
   );
 
-export const timeZoneSchema = z
+const timeZoneSchema = z
   .string()
   .refine(isKnownTimeZone, 'Expected an IANA time zone, such as Europe/Berlin');
 

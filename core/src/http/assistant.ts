@@ -6,7 +6,7 @@ import {
   timestampSchema,
 } from '../schemas/fields';
 
-export const MAX_TOKEN_NAME_LENGTH = 40;
+const MAX_TOKEN_NAME_LENGTH = 40;
 export const MAX_TOKEN_COUNT = 20;
 
 /** HTTP status by error code. */

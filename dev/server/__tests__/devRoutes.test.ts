@@ -46,7 +46,7 @@ it.each([
 ])(
   'answers the origin %s with the allowed origin %s',
   async (origin, expectedOrigin) => {
-    const { headers } = await server.client.send('/sync/pull', {
+    const { headers } = await server.client.sendRequest('/sync/pull', {
       headers: { origin },
     });
 

@@ -4,7 +4,7 @@ import type { Database } from '../database/database';
 import type { Tables } from '../database/tables';
 
 /** A subquery of the accounts that have an active subscription at `now`. */
-export function selectSubscriberIds(
+function selectSubscriberIds(
   database: Database,
   now: Date,
 ): SelectQueryBuilder<Tables, 'purchases', { accountId: string }> {

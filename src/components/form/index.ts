@@ -2,10 +2,6 @@ export { DateField } from './DateField';
 export { Field, FieldError } from './Field';
 export { FieldRow } from './FieldRow';
 export { estimateNumberFieldWidth, NumberField } from './NumberField';
-export {
-  createNumberTextSchema,
-  createOptionalNumberTextSchema,
-} from './numberTextSchema';
 export { PickerField } from './PickerField';
 export { StepperField } from './StepperField';
 export { TextField } from './TextField';

@@ -9,7 +9,7 @@ const ARROW_ICONS: Record<Trend['direction'], IconName> = {
   flat: 'arrow-right',
 };
 
-export const SENTIMENT_TONES: Record<Trend['sentiment'], Tone> = {
+const SENTIMENT_TONES: Record<Trend['sentiment'], Tone> = {
   good: 'success',
   bad: 'danger',
   neutral: 'textMuted',

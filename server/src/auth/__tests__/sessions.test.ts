@@ -31,7 +31,9 @@ describe.each(SESSION_ENDPOINTS)('%s %s', (method, path) => {
   it.each([undefined, 'rls_unknown'])(
     'answers 401 to the token %s',
     async token => {
-      const response = await server.createClient(token).send(path, { method });
+      const response = await server
+        .createClient(token)
+        .sendRequest(path, { method });
 
       expect(response).toMatchObject({
         status: 401,
@@ -45,7 +47,7 @@ describe.each(SUBSCRIBER_ENDPOINTS)('%s %s', (method, path) => {
   it('answers 402 without a subscription', async () => {
     const user = await server.createAccount();
 
-    expect(await user.send(path, { method })).toMatchObject({
+    expect(await user.sendRequest(path, { method })).toMatchObject({
       status: 402,
       body: { code: 'subscription_required' },
     });
@@ -56,7 +58,7 @@ describe.each(SUBSCRIBER_ENDPOINTS)('%s %s', (method, path) => {
 
     await server.setSubscriptionActive(user, false);
 
-    expect((await user.send(path, { method })).status).toBe(402);
+    expect((await user.sendRequest(path, { method })).status).toBe(402);
   });
 });
 

@@ -22,7 +22,7 @@ beforeEach(async () => {
 });
 
 function pushText(body: string) {
-  return user.send('/sync/push', {
+  return user.sendRequest('/sync/push', {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
     body,
