@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Translations } from '../../i18n/en';
 import { useFormatter } from '../../store/hooks';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, radii, spacing, useFontScale } from '../../theme';
 import { Text } from '../ui';
 
 type CountName = keyof Translations['backup']['counts'];
@@ -22,8 +22,7 @@ export function CountGrid<Name extends CountName>({
 }: CountGridProps<Name>): ReactElement {
   const { t, formatNumber } = useFormatter();
   const styles = useStyles();
-  const minWidth =
-    MIN_CELL_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
+  const minWidth = MIN_CELL_WIDTH * useFontScale();
   const labels = t('backup.counts', { returnObjects: true });
   return (
     <View style={styles.grid}>

@@ -1,10 +1,11 @@
 import type { Provider } from '@rangeline/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ConnectButton, ProviderHeading } from '../../components/connection';
 import { Card, Touchable } from '../../components/ui';
 import { useConnectionDescription } from '../../connections/hooks';
+import { useFontScale } from '../../theme';
 
 const MIN_HEADING_WIDTH = 180;
 
@@ -14,7 +15,7 @@ export function AvailableProviderCard({
   provider: Provider;
 }): ReactElement {
   const navigation = useNavigation();
-  const flexBasis = MIN_HEADING_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_HEADING_WIDTH * useFontScale();
   const { id: providerId, name } = provider;
   const { summary } = useConnectionDescription(provider);
   return (
