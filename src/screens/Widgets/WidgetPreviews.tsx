@@ -9,6 +9,7 @@ import {
   radii,
   spacing,
   TINT_OPACITY,
+  useFontScale,
 } from '../../theme';
 import { GridPreview } from './GridPreview';
 import { ScaledPreview } from './ScaledPreview';
@@ -16,6 +17,7 @@ import { TilePreview } from './TilePreview';
 
 const SMALL_WIDTH = 164;
 const MEDIUM_WIDTH = 338;
+const MIN_CAPTION_WIDTH = 84;
 
 /** The small and the medium widget, as they look with `trackedMetrics`. */
 export function WidgetPreviews({
@@ -25,6 +27,7 @@ export function WidgetPreviews({
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const minCaptionWidth = MIN_CAPTION_WIDTH * useFontScale();
   const tile = <TilePreview trackedMetric={trackedMetrics[0]} />;
   return (
     <View style={styles.backdrop}>
@@ -35,9 +38,9 @@ export function WidgetPreviews({
             aria-label={t('widgets.preview.small')}
             style={styles.small}
           >
-            {tile}
+            <ScaledPreview width={SMALL_WIDTH}>{tile}</ScaledPreview>
           </View>
-          <View style={styles.caption}>
+          <View style={[styles.caption, { minWidth: minCaptionWidth }]}>
             <Text weight="semiBold">{t('widgets.preview.title')}</Text>
             <Text variant="caption" color="textMuted">
               {t('widgets.preview.message')}
@@ -74,5 +77,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     gap: spacing.md,
   },
   small: { width: SMALL_WIDTH },
-  caption: { flex: 1, gap: spacing.xs, minWidth: 80 },
+  caption: { flex: 1, gap: spacing.xs },
 }));
