@@ -111,8 +111,12 @@ test('a sideways drag to the end of the chart selects today', async ({
   await expect(device.getText('74.0 kg · Today')).toBeVisible();
 });
 
-test('scrolling loads older values', async ({ openDevice }) => {
-  const device = await openDevice(WEIGHT);
+test('scrolling reaches the oldest of 70 values', async ({ openDevice }) => {
+  const entries = buildDailyEntries(Array(70).fill(72));
+  const device = await openDevice({
+    ...WEIGHT,
+    rows: { ...WEIGHT.rows, entries },
+  });
   await device.getText('Milestones').hover();
 
   await expect(async () => {
