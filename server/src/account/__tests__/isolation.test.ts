@@ -84,7 +84,7 @@ it.each([
 ])(
   "leaves another account's session and rows alone on %s %s",
   async (method, path) => {
-    await otherUser.send(path, { method });
+    await otherUser.sendRequest(path, { method });
 
     expect((await owner.get('/sync/pull')).body).toMatchObject(OWNER_ROWS);
   },
