@@ -15,5 +15,7 @@ module.exports = {
   // A module can keep an immediate across tests. Passing a fake one to Node's
   // `clearImmediate` corrupts its queue, and every later `act` can hang.
   fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };

@@ -3,17 +3,13 @@ import { defineConfig } from '@playwright/test';
 import { SCREEN_SIZES } from '../../../dev/preview/screenSizes';
 import { findChromiumPath } from './chromium';
 
-// Workers evaluate this file again, and inherit the runner's value.
-process.env.TEST_RUN_ID ??= String(process.pid);
-
 function resolvePath(relativePath: string): string {
   return fileURLToPath(new URL(relativePath, import.meta.url));
 }
 
 export const baseConfig = defineConfig({
   globalSetup: resolvePath('./globalSetup.ts'),
-  // Playwright empties this directory, so concurrent runs must not share it.
-  outputDir: resolvePath(`../../../test-results/${process.env.TEST_RUN_ID}`),
+  outputDir: resolvePath('../../../test-results'),
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,
