@@ -1,4 +1,4 @@
-import { buildToken } from '../../test/assistantBuilders';
+import { buildToken } from '../../test/fixtures/assistantBuilders';
 import { signInSubscriber, syncDevice } from '../../test/e2e/accountActions';
 import { createHttpClient } from '../../test/server/httpClient';
 import { SAMPLE_IDS } from '../sampleData';

@@ -3,7 +3,10 @@ import {
   type Connection,
   type Provider,
 } from '@rangeline/core';
-import { buildConnection, buildRun } from '../../test/connectionBuilders';
+import {
+  buildConnection,
+  buildRun,
+} from '../../test/fixtures/connectionBuilders';
 import type { Device } from '../../test/e2e/harness';
 import { DEMO_SERVICES } from '../providers/demoServices';
 import { SAMPLE_IDS } from '../sampleData';

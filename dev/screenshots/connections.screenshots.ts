@@ -3,7 +3,7 @@ import {
   REVOKED,
   SLOW,
   UNAVAILABLE,
-} from '../../test/connectionBuilders';
+} from '../../test/fixtures/connectionBuilders';
 import { signInSubscriber } from '../../test/e2e/accountActions';
 import { SAMPLE_IDS } from '../sampleData';
 import { setSubscriptionActive } from '../server/testLogins';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { LIGHT_THEME } from '../../src/theme';
 import { buildDailyEntries } from '../builders';
-import { renderMetric } from '../renderMetric';
+import { renderMetric } from '../fixtures/renderMetric';
 
 it('acceptance 4: averages of 10 and then 12 show a green up arrow and +20%', async () => {
   const green = LIGHT_THEME.colors.success;

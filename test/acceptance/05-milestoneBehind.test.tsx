@@ -1,7 +1,7 @@
 import { shiftDate } from '@rangeline/core';
 import { screen } from '@testing-library/react-native';
 import { buildEntry, buildMilestone, TODAY } from '../builders';
-import { renderMetric } from '../renderMetric';
+import { renderMetric } from '../fixtures/renderMetric';
 
 it('acceptance 5: 76 on day 50 of 100 from 80 to 70 is behind the expected 75', async () => {
   const milestone = buildMilestone({

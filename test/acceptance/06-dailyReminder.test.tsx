@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { pressButton, selectOption } from '../interactions';
-import { renderMetric } from '../renderMetric';
+import { renderMetric } from '../fixtures/renderMetric';
 
 it('acceptance 6: a daily reminder arrives at 09:00, and a tap opens the metric', async () => {
   const { clock, notifications } = (await renderMetric()).platform;

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '../interactions';
-import { renderMetric } from '../renderMetric';
+import { renderMetric } from '../fixtures/renderMetric';
 
 it('acceptance 7: without the permission, saving a reminder shows a banner and schedules nothing', async () => {
   const { notifications } = (await renderMetric()).platform;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { buildSample } from '../createHealthFixture';
+import { buildSample } from '../fixtures/createHealthFixture';
 import { createTestPlatform } from '../createTestPlatform';
-import { listVisibleValues } from '../createTrackerFixture';
+import { listVisibleValues } from '../fixtures/createTrackerFixture';
 import { pressButton } from '../interactions';
 import { renderApp } from '../renderApp';
 

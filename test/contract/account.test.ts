@@ -1,6 +1,6 @@
 import { subscriptionSchema } from '@rangeline/core';
 import { randomUUID } from 'node:crypto';
-import type { SyncDevice } from '../createSyncFixture';
+import type { SyncDevice } from '../fixtures/createSyncFixture';
 import { BACKENDS, setUpBackend } from './backends';
 
 const INVALID_CODE = { status: 401, code: 'invalid_code' };

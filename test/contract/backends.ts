@@ -4,7 +4,7 @@ import { createFakeClock } from '../../dev/fakes/createFakeClock';
 import { createFakeServer } from '../../dev/fakes/server/createFakeServer';
 import { SIGN_IN_CODE } from '../../dev/fakes/server/routes';
 import { NOW } from '../builders';
-import { launchDevice } from '../createSyncFixture';
+import { launchDevice } from '../fixtures/createSyncFixture';
 import { createTestPlatform } from '../createTestPlatform';
 import { startTestServer } from '../server/testServer';
 

@@ -11,7 +11,7 @@ import {
   buildMilestone,
   NOW,
 } from '../builders';
-import type { SyncDevice } from '../createSyncFixture';
+import type { SyncDevice } from '../fixtures/createSyncFixture';
 import { BACKENDS, setUpBackend } from './backends';
 
 function pushRows({ api }: SyncDevice, data: Partial<RowSet>) {

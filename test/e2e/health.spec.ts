@@ -1,4 +1,4 @@
-import { buildSample } from '../createHealthFixture';
+import { buildSample } from '../fixtures/createHealthFixture';
 import { expect, reloadHostPage, test } from './harness';
 import { changeHealthStore } from './healthActions';
 

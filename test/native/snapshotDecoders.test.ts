@@ -1,6 +1,6 @@
 import { createSnapshotBuilder } from '../../src/widgets/snapshotBuilder';
 import { buildDailyEntries } from '../builders';
-import { createTrackerFixture } from '../createTrackerFixture';
+import { createTrackerFixture } from '../fixtures/createTrackerFixture';
 import { ANDROID_DIRECTORY, findCaptures, readText } from './projectFiles';
 
 const swiftSource = readText('ios/RangelineWidgets/WidgetSnapshot.swift');

@@ -6,8 +6,8 @@ import {
   createSyncFixture,
   flushPromises,
   launchDevice,
-} from '../../../test/createSyncFixture';
-import { listVisibleValues } from '../../../test/createTrackerFixture';
+} from '../../../test/fixtures/createSyncFixture';
+import { listVisibleValues } from '../../../test/fixtures/createTrackerFixture';
 import { startAccountServices } from '../createAccountServices';
 
 it('keeps the token in the keystore and out of storage', async () => {

@@ -5,7 +5,7 @@ import {
   createSyncFixture,
   launchDevice,
   type SyncDevice,
-} from '../../../test/createSyncFixture';
+} from '../../../test/fixtures/createSyncFixture';
 import { getAccessLevel } from '../accountState';
 import { startAccountServices } from '../createAccountServices';
 

@@ -5,7 +5,7 @@ import { signInWithCode } from '../../../test/createSubscriberPlatform';
 import {
   createSyncFixture,
   flushPromises,
-} from '../../../test/createSyncFixture';
+} from '../../../test/fixtures/createSyncFixture';
 
 const REQUEST = { method: 'GET', url: '/example' };
 

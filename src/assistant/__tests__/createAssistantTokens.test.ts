@@ -1,5 +1,5 @@
-import { buildToken } from '../../../test/assistantBuilders';
-import { createTokenFixture } from '../../../test/createTokenFixture';
+import { buildToken } from '../../../test/fixtures/assistantBuilders';
+import { createTokenFixture } from '../../../test/fixtures/createTokenFixture';
 import { createServices } from '../../services/createServices';
 
 it('keeps the plain token out of the store', async () => {

@@ -1,4 +1,4 @@
-import { buildToken } from '../../../test/assistantBuilders';
+import { buildToken } from '../../../test/fixtures/assistantBuilders';
 import { NOW } from '../../../test/builders';
 import { createTestFormatter } from '../../../test/createTestFormatter';
 import { describeToken } from '../describeToken';

@@ -5,9 +5,12 @@ import {
   createSyncedBackupFixture,
   launchServices,
   type BackupDevice,
-} from '../../../test/createBackupFixture';
-import { addValue, flushPromises } from '../../../test/createSyncFixture';
-import { listVisibleValues } from '../../../test/createTrackerFixture';
+} from '../../../test/fixtures/createBackupFixture';
+import {
+  addValue,
+  flushPromises,
+} from '../../../test/fixtures/createSyncFixture';
+import { listVisibleValues } from '../../../test/fixtures/createTrackerFixture';
 import { deleteAllData } from '../deleteAllData';
 
 const ROWS = { entries: [buildEntry({ value: 74 })] };

@@ -11,7 +11,7 @@ import {
   createSyncedBackupFixture,
   exportText,
   ignoreProgress,
-} from '../../../test/createBackupFixture';
+} from '../../../test/fixtures/createBackupFixture';
 import { exportData } from '../exportData';
 
 jest.mock('../backupFormat', () => ({

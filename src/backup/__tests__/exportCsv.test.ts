@@ -9,7 +9,7 @@ import {
   createBackupFixture,
   exportText,
   launchServices,
-} from '../../../test/createBackupFixture';
+} from '../../../test/fixtures/createBackupFixture';
 import { createTestPlatform } from '../../../test/createTestPlatform';
 
 async function exportLines(entries: Entry[]) {

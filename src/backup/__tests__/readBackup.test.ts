@@ -9,7 +9,7 @@ import {
   buildBackupText,
   ignoreProgress,
   readBackupText,
-} from '../../../test/createBackupFixture';
+} from '../../../test/fixtures/createBackupFixture';
 import { readBackup } from '../readBackup';
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-00000000ffff';

@@ -11,11 +11,11 @@ import {
   exportText,
   launchServices,
   restoreText,
-} from '../../../test/createBackupFixture';
+} from '../../../test/fixtures/createBackupFixture';
 import {
   listVisibleEntries,
   listVisibleValues,
-} from '../../../test/createTrackerFixture';
+} from '../../../test/fixtures/createTrackerFixture';
 
 const MARCH = '2026-03-01T00:00:00.000Z';
 const APRIL = '2026-04-01T00:00:00.000Z';

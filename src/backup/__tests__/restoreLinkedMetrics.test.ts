@@ -5,15 +5,15 @@ import {
   launchServices,
   restoreText,
   type BackupDevice,
-} from '../../../test/createBackupFixture';
+} from '../../../test/fixtures/createBackupFixture';
 import {
   buildHealthMetric,
   buildSample,
-} from '../../../test/createHealthFixture';
+} from '../../../test/fixtures/createHealthFixture';
 import {
   listVisibleEntries,
   listVisibleValues,
-} from '../../../test/createTrackerFixture';
+} from '../../../test/fixtures/createTrackerFixture';
 
 async function importSteps(device: BackupDevice, stepCount: number) {
   const { health } = device.platform;

@@ -4,8 +4,8 @@ import {
   createSyncedBackupFixture,
   exportText,
   restoreText,
-} from '../../../test/createBackupFixture';
-import { listVisibleValues } from '../../../test/createTrackerFixture';
+} from '../../../test/fixtures/createBackupFixture';
+import { listVisibleValues } from '../../../test/fixtures/createTrackerFixture';
 
 const BACKUP_TEXT = buildBackupText({ entries: [buildEntry({ value: 74 })] });
 

@@ -10,8 +10,8 @@ import {
   launchServices,
   restoreText,
   type BackupDevice,
-} from '../../../test/createBackupFixture';
-import { listVisibleEntries } from '../../../test/createTrackerFixture';
+} from '../../../test/fixtures/createBackupFixture';
+import { listVisibleEntries } from '../../../test/fixtures/createTrackerFixture';
 import { deleteAllData } from '../deleteAllData';
 
 function listAllRows(device: BackupDevice) {

@@ -1,6 +1,6 @@
 import { FakeHttpError } from '../../../dev/fakes/server/FakeHttpError';
-import { buildConnection } from '../../../test/connectionBuilders';
-import { createConnectionsFixture } from '../../../test/createConnectionsFixture';
+import { buildConnection } from '../../../test/fixtures/connectionBuilders';
+import { createConnectionsFixture } from '../../../test/fixtures/createConnectionsFixture';
 import { createServices } from '../../services/createServices';
 
 async function loadConnections() {

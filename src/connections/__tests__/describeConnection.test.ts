@@ -5,7 +5,7 @@ import {
   REVOKED,
   SLOW,
   UNAVAILABLE,
-} from '../../../test/connectionBuilders';
+} from '../../../test/fixtures/connectionBuilders';
 import { createTestFormatter } from '../../../test/createTestFormatter';
 import { describeConnection } from '../describeConnection';
 

@@ -5,7 +5,7 @@ import {
   IMPORTING,
   REVOKED,
   UNAVAILABLE,
-} from '../../../test/connectionBuilders';
+} from '../../../test/fixtures/connectionBuilders';
 import { createTestFormatter } from '../../../test/createTestFormatter';
 import { describeMetricNotice } from '../describeMetricNotice';
 

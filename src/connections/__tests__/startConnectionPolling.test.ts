@@ -3,9 +3,9 @@ import {
   buildLinkedMetric,
   IMPORTING,
   SLOW,
-} from '../../../test/connectionBuilders';
-import { createConnectionsFixture } from '../../../test/createConnectionsFixture';
-import { listVisibleValues } from '../../../test/createTrackerFixture';
+} from '../../../test/fixtures/connectionBuilders';
+import { createConnectionsFixture } from '../../../test/fixtures/createConnectionsFixture';
+import { listVisibleValues } from '../../../test/fixtures/createTrackerFixture';
 import { createServices, startServices } from '../../services/createServices';
 
 const LINKED_ROWS = {

@@ -5,8 +5,8 @@ import {
   buildSleep,
   createHealthFixture,
   getValuesByDate,
-} from '../../../test/createHealthFixture';
-import { flushPromises } from '../../../test/createSyncFixture';
+} from '../../../test/fixtures/createHealthFixture';
+import { flushPromises } from '../../../test/fixtures/createSyncFixture';
 import { createHealthImport } from '../createHealthImport';
 
 function addSteps(health, stepsByDate) {

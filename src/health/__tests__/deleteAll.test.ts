@@ -1,7 +1,7 @@
 import { METRIC_ID } from '../../../test/builders';
-import { buildHealthMetric } from '../../../test/createHealthFixture';
-import { flushPromises } from '../../../test/createSyncFixture';
-import { createTrackerFixture } from '../../../test/createTrackerFixture';
+import { buildHealthMetric } from '../../../test/fixtures/createHealthFixture';
+import { flushPromises } from '../../../test/fixtures/createSyncFixture';
+import { createTrackerFixture } from '../../../test/fixtures/createTrackerFixture';
 import { deleteAllData } from '../../backup/deleteAllData';
 import { createServices } from '../../services/createServices';
 

@@ -5,11 +5,11 @@ import {
   buildSleep,
   createHealthFixture,
   getValuesByDate,
-} from '../../../test/createHealthFixture';
+} from '../../../test/fixtures/createHealthFixture';
 import {
   listVisibleEntries,
   listVisibleValues,
-} from '../../../test/createTrackerFixture';
+} from '../../../test/fixtures/createTrackerFixture';
 
 async function importTodaysSteps(stepCount) {
   const fixture = createHealthFixture();

@@ -2,9 +2,9 @@ import { DASHBOARD_ID, METRIC_ID } from '../../../test/builders';
 import {
   buildSample,
   createHealthFixture,
-} from '../../../test/createHealthFixture';
-import { flushPromises } from '../../../test/createSyncFixture';
-import { listVisibleValues } from '../../../test/createTrackerFixture';
+} from '../../../test/fixtures/createHealthFixture';
+import { flushPromises } from '../../../test/fixtures/createSyncFixture';
+import { listVisibleValues } from '../../../test/fixtures/createTrackerFixture';
 
 /** Today's 4,300 steps are imported; June's 8,000 are not read yet. */
 async function startHeldImport() {

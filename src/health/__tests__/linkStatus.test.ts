@@ -4,7 +4,7 @@ import {
   buildSample,
   createHealthFixture,
   getValuesByDate,
-} from '../../../test/createHealthFixture';
+} from '../../../test/fixtures/createHealthFixture';
 import { createTestFormatter } from '../../../test/createTestFormatter';
 import { describeLink } from '../describeLink';
 

@@ -1,5 +1,8 @@
 import { NOW } from '../../../test/builders';
-import { buildSample, buildSleep } from '../../../test/createHealthFixture';
+import {
+  buildSample,
+  buildSleep,
+} from '../../../test/fixtures/createHealthFixture';
 import { listDays } from '../importWindows';
 import { summarizeSamples } from '../summarizeSamples';
 

@@ -5,12 +5,12 @@ import {
   buildSample,
   buildSleep,
   getValuesByDate,
-} from '../../../test/createHealthFixture';
-import { createSyncFixture } from '../../../test/createSyncFixture';
+} from '../../../test/fixtures/createHealthFixture';
+import { createSyncFixture } from '../../../test/fixtures/createSyncFixture';
 import {
   listVisibleEntries,
   listVisibleValues,
-} from '../../../test/createTrackerFixture';
+} from '../../../test/fixtures/createTrackerFixture';
 import { createHealthImport } from '../createHealthImport';
 
 const SEVEN_HOURS = buildSleep('2027-01-08T23:00Z', '2027-01-09T06:00Z');

@@ -2,8 +2,8 @@ import { buildReminder } from '../../../test/builders';
 import {
   createReminderFixture,
   listDueTimes,
-} from '../../../test/createReminderFixture';
-import { flushPromises } from '../../../test/createSyncFixture';
+} from '../../../test/fixtures/createReminderFixture';
+import { flushPromises } from '../../../test/fixtures/createSyncFixture';
 
 /** Delays the next call of `methodName` until the returned function is called. */
 function pauseNextCall(notifications, methodName) {

@@ -1,5 +1,5 @@
 import { buildReminder } from '../../../test/builders';
-import { createTrackerFixture } from '../../../test/createTrackerFixture';
+import { createTrackerFixture } from '../../../test/fixtures/createTrackerFixture';
 import { createReminders } from '../createReminders';
 
 function listTimes(reminders) {

@@ -3,13 +3,13 @@ import {
   createReminderFixture,
   listDueTimes,
   startScheduler,
-} from '../../../test/createReminderFixture';
+} from '../../../test/fixtures/createReminderFixture';
 import {
   addValue,
   createSyncFixture,
   flushPromises,
   launchDevice,
-} from '../../../test/createSyncFixture';
+} from '../../../test/fixtures/createSyncFixture';
 
 it('has one trigger after a reminder is saved twice and the app relaunches', async () => {
   const { platform, reminders } = await createReminderFixture([]);

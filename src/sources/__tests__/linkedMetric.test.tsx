@@ -7,8 +7,11 @@ import {
   DASHBOARD_ID,
   METRIC_ID,
 } from '../../../test/builders';
-import { buildLinkedMetric, REVOKED } from '../../../test/connectionBuilders';
-import { createConnectionsFixture } from '../../../test/createConnectionsFixture';
+import {
+  buildLinkedMetric,
+  REVOKED,
+} from '../../../test/fixtures/connectionBuilders';
+import { createConnectionsFixture } from '../../../test/fixtures/createConnectionsFixture';
 import { pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 

@@ -2,7 +2,7 @@ import { buildEntry, METRIC_ID, NOW } from '../../../test/builders';
 import {
   createTrackerFixture,
   listVisibleValues,
-} from '../../../test/createTrackerFixture';
+} from '../../../test/fixtures/createTrackerFixture';
 
 const SHARD_KEY = `shards/${METRIC_ID}/2027-01`;
 

@@ -4,7 +4,7 @@ import {
   createTrackerFixture,
   listVisibleEntries,
   listVisibleValues,
-} from '../../../test/createTrackerFixture';
+} from '../../../test/fixtures/createTrackerFixture';
 
 const MARCH = '2026-03-15T08:00:00.000Z';
 const APRIL = '2026-04-15T08:00:00.000Z';

@@ -9,7 +9,7 @@ import {
 import {
   createTrackerFixture,
   listVisibleValues,
-} from '../../../test/createTrackerFixture';
+} from '../../../test/fixtures/createTrackerFixture';
 import { selectTrackedMetric } from '../tracker';
 
 const entryInput = {

@@ -10,7 +10,7 @@ import {
 import {
   createTrackerFixture,
   listVisibleValues,
-} from '../../../test/createTrackerFixture';
+} from '../../../test/fixtures/createTrackerFixture';
 import { METRIC_DEFAULTS } from '../tracker';
 
 function listMetricNames(tracker) {

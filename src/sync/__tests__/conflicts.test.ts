@@ -8,11 +8,11 @@ import {
   addValue,
   createSyncFixture,
   type SyncDevice,
-} from '../../../test/createSyncFixture';
+} from '../../../test/fixtures/createSyncFixture';
 import {
   listVisibleEntries,
   listVisibleValues,
-} from '../../../test/createTrackerFixture';
+} from '../../../test/fixtures/createTrackerFixture';
 
 const LATER = '2027-01-09T10:00:00.000Z';
 

@@ -11,7 +11,7 @@ import {
   flushPromises,
   launchDevice,
   type SyncDevice,
-} from '../../../test/createSyncFixture';
+} from '../../../test/fixtures/createSyncFixture';
 import { EDITS } from './randomEdits';
 
 const SKEWED_TIMES = [

@@ -4,8 +4,8 @@ import {
   createSyncFixture,
   flushPromises,
   launchDevice,
-} from '../../../test/createSyncFixture';
-import { listVisibleValues } from '../../../test/createTrackerFixture';
+} from '../../../test/fixtures/createSyncFixture';
+import { listVisibleValues } from '../../../test/fixtures/createTrackerFixture';
 import { getAccessLevel } from '../../account/accountState';
 import { createCheckpointStorage } from '../checkpoint';
 

@@ -14,7 +14,7 @@ import {
   createSignedOutFixture,
   createSyncFixture,
   launchDevice,
-} from '../../../test/createSyncFixture';
+} from '../../../test/fixtures/createSyncFixture';
 import type { SyncProgress } from '../syncStatus';
 
 async function signInWithRows(rows: Partial<RowSet>) {

@@ -4,8 +4,8 @@ import {
   addValue,
   createSyncFixture,
   flushPromises,
-} from '../../../test/createSyncFixture';
-import { listVisibleValues } from '../../../test/createTrackerFixture';
+} from '../../../test/fixtures/createSyncFixture';
+import { listVisibleValues } from '../../../test/fixtures/createTrackerFixture';
 
 async function startSlowPull() {
   const fixture = await createSyncFixture();

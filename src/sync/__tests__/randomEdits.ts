@@ -1,7 +1,10 @@
 import { createImportedEntryId, mergeImportedEntry } from '@rangeline/core';
 import { buildEntry, buildMilestone, METRIC_ID } from '../../../test/builders';
-import { addValue, type SyncDevice } from '../../../test/createSyncFixture';
-import { listVisibleEntries } from '../../../test/createTrackerFixture';
+import {
+  addValue,
+  type SyncDevice,
+} from '../../../test/fixtures/createSyncFixture';
+import { listVisibleEntries } from '../../../test/fixtures/createTrackerFixture';
 import { METRIC_DEFAULTS } from '../../store/tracker';
 
 /** `choice` selects the edited row and its new value. */

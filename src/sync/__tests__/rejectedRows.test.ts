@@ -3,8 +3,8 @@ import {
   addValue,
   createSyncFixture,
   launchDevice,
-} from '../../../test/createSyncFixture';
-import { listVisibleValues } from '../../../test/createTrackerFixture';
+} from '../../../test/fixtures/createSyncFixture';
+import { listVisibleValues } from '../../../test/fixtures/createTrackerFixture';
 
 async function pushInvalidAndValidEntry() {
   const fixture = await createSyncFixture();

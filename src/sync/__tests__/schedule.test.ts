@@ -1,4 +1,7 @@
-import { addValue, createSyncFixture } from '../../../test/createSyncFixture';
+import {
+  addValue,
+  createSyncFixture,
+} from '../../../test/fixtures/createSyncFixture';
 import { getRetryDelayMs } from '../retryDelay';
 
 const PUSH = 'POST /sync/push';

@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { buildDashboard, NOW } from '../../../test/builders';
-import { createSyncFixture } from '../../../test/createSyncFixture';
+import { createSyncFixture } from '../../../test/fixtures/createSyncFixture';
 import { renderApp } from '../../../test/renderApp';
 
 async function pullToRefresh() {

@@ -4,7 +4,7 @@ import {
   buildMetric,
   METRIC_ID,
 } from '../../../test/builders';
-import { createTrackerFixture } from '../../../test/createTrackerFixture';
+import { createTrackerFixture } from '../../../test/fixtures/createTrackerFixture';
 import { createSnapshotBuilder } from '../snapshotBuilder';
 
 const RISING_VALUES = [...Array(7).fill(10), ...Array(7).fill(12)];

@@ -1,7 +1,7 @@
 import { v4 as uuidv4 } from 'uuid';
 import { GERMAN_LOCALE } from '../../../dev/fakes/createFakeLocale';
 import { buildEntry, buildMetric, METRIC_ID } from '../../../test/builders';
-import { createTrackerFixture } from '../../../test/createTrackerFixture';
+import { createTrackerFixture } from '../../../test/fixtures/createTrackerFixture';
 import { startWidgetRefresh } from '../startWidgetRefresh';
 
 beforeEach(() => jest.useFakeTimers());

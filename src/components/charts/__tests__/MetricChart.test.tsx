@@ -8,7 +8,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { buildDailyEntries } from '../../../../test/builders';
 import { createTestPlatform } from '../../../../test/createTestPlatform';
-import { renderMetric } from '../../../../test/renderMetric';
+import { renderMetric } from '../../../../test/fixtures/renderMetric';
 
 // The chart library starts timers on mount, which would outlive the test.
 jest.useFakeTimers();

@@ -1,13 +1,14 @@
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import Share from 'react-native-share';
-import { fakeFileSystem } from '../../../../test/fakeFileSystem';
+import { fakeFileSystem } from '../../../../test/fixtures/fakeFileSystem';
 import { createNativeFiles } from '../createNativeFiles';
 import { CHUNK_BYTE_COUNT } from '../readTextFile';
 
 jest.mock('react-native-file-access', () => ({
   ...jest.requireActual('react-native-file-access/util'),
   Dirs: { CacheDir: '/cache' },
-  FileSystem: require('../../../../test/fakeFileSystem').fakeFileSystem,
+  FileSystem: require('../../../../test/fixtures/fakeFileSystem')
+    .fakeFileSystem,
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('@react-native-documents/picker', () => ({
@@ -25,15 +26,13 @@ async function pickFileWithText(text: string) {
   jest
     .mocked(pick)
     .mockResolvedValue([{ uri: PICKED_URI, name: 'backup.json', size: 5 }]);
-  jest
-    .mocked(keepLocalCopy)
-    .mockResolvedValue([
-      {
-        status: 'success',
-        sourceUri: PICKED_URI,
-        localUri: 'file:///cache/5f0c/picked-file',
-      },
-    ]);
+  jest.mocked(keepLocalCopy).mockResolvedValue([
+    {
+      status: 'success',
+      sourceUri: PICKED_URI,
+      localUri: 'file:///cache/5f0c/picked-file',
+    },
+  ]);
   return files.pickFile();
 }
 

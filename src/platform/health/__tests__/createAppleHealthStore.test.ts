@@ -1,5 +1,5 @@
 import { Linking, NativeModules } from 'react-native';
-import { buildSample } from '../../../../test/createHealthFixture';
+import { buildSample } from '../../../../test/fixtures/createHealthFixture';
 import { createNativeHealthStore } from '../createNativeHealthStore';
 
 jest.mock('react-native-health-connect', () => {

@@ -1,4 +1,4 @@
-import { loadNotifeeAdapter } from '../../../../test/loadNotifeeAdapter';
+import { loadNotifeeAdapter } from '../../../../test/fixtures/loadNotifeeAdapter';
 
 const LABELS = { channelName: 'Reminders', actionTitle: 'Add value' };
 const { signal } = new AbortController();

@@ -1,4 +1,4 @@
-import { loadNotifeeAdapter } from '../../../../test/loadNotifeeAdapter';
+import { loadNotifeeAdapter } from '../../../../test/fixtures/loadNotifeeAdapter';
 
 const METRIC_URL = 'rangeline://metrics/1';
 const ACTION_URL = 'rangeline://metrics/1/add';

@@ -3,7 +3,7 @@ import { buildEntry } from '../../../../test/builders';
 import {
   addValue,
   createSyncFixture,
-} from '../../../../test/createSyncFixture';
+} from '../../../../test/fixtures/createSyncFixture';
 import { pressButton } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
 

@@ -1,7 +1,7 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { buildToken } from '../../../../test/assistantBuilders';
+import { buildToken } from '../../../../test/fixtures/assistantBuilders';
 import { NOW } from '../../../../test/builders';
-import { createTokenFixture } from '../../../../test/createTokenFixture';
+import { createTokenFixture } from '../../../../test/fixtures/createTokenFixture';
 import { pressButton } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
 

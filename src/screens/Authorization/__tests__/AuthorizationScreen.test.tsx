@@ -8,7 +8,7 @@ import {
 import {
   createConnectionsFixture,
   REDIRECT_URI,
-} from '../../../../test/createConnectionsFixture';
+} from '../../../../test/fixtures/createConnectionsFixture';
 import { getWebViewProps } from '../../../../test/fakeViews';
 import {
   fillField,

@@ -5,8 +5,8 @@ import {
   buildRun,
   IMPORTING,
   UNAVAILABLE,
-} from '../../../../test/connectionBuilders';
-import { createConnectionsFixture } from '../../../../test/createConnectionsFixture';
+} from '../../../../test/fixtures/connectionBuilders';
+import { createConnectionsFixture } from '../../../../test/fixtures/createConnectionsFixture';
 import { pressButton } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
 

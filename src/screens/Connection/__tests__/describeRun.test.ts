@@ -1,4 +1,4 @@
-import { buildRun } from '../../../../test/connectionBuilders';
+import { buildRun } from '../../../../test/fixtures/connectionBuilders';
 import { createTestFormatter } from '../../../../test/createTestFormatter';
 import { describeRun } from '../describeRun';
 

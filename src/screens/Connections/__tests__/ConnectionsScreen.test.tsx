@@ -1,6 +1,6 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { UNAVAILABLE } from '../../../../test/connectionBuilders';
-import { createConnectionsFixture } from '../../../../test/createConnectionsFixture';
+import { UNAVAILABLE } from '../../../../test/fixtures/connectionBuilders';
+import { createConnectionsFixture } from '../../../../test/fixtures/createConnectionsFixture';
 import { pressButton } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '../../../../test/interactions';
-import { renderMetric } from '../../../../test/renderMetric';
+import { renderMetric } from '../../../../test/fixtures/renderMetric';
 
 jest.mock('../../MetricDetail/MetricOverview', () => ({
   MetricOverview() {

@@ -5,9 +5,9 @@ import {
   buildMetric,
   buildReminder,
 } from '../../../../test/builders';
-import { launchServices } from '../../../../test/createBackupFixture';
+import { launchServices } from '../../../../test/fixtures/createBackupFixture';
 import { createSubscriberPlatform } from '../../../../test/createSubscriberPlatform';
-import { listVisibleValues } from '../../../../test/createTrackerFixture';
+import { listVisibleValues } from '../../../../test/fixtures/createTrackerFixture';
 import {
   fillField,
   pressButton,

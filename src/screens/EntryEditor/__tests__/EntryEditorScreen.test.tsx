@@ -4,10 +4,10 @@ import { createTestPlatform } from '../../../../test/createTestPlatform';
 import {
   listVisibleEntries,
   listVisibleValues,
-} from '../../../../test/createTrackerFixture';
+} from '../../../../test/fixtures/createTrackerFixture';
 import { pickDateTime } from '../../../../test/fakeViews';
 import { fillField, pressButton } from '../../../../test/interactions';
-import { renderMetric } from '../../../../test/renderMetric';
+import { renderMetric } from '../../../../test/fixtures/renderMetric';
 
 // The list of values mounts further rows on a timer, which would run outside `act`.
 jest.useFakeTimers();

@@ -5,7 +5,7 @@ import {
   NOW,
 } from '../../../../test/builders';
 import { createTestFormatter } from '../../../../test/createTestFormatter';
-import { createTrackerFixture } from '../../../../test/createTrackerFixture';
+import { createTrackerFixture } from '../../../../test/fixtures/createTrackerFixture';
 import { describeDraft } from '../describeDraft';
 import { listRecentAmounts } from '../listRecentAmounts';
 

@@ -9,8 +9,8 @@ import {
   buildHealthMetric,
   buildSample,
   createHealthFixture,
-} from '../../../../test/createHealthFixture';
-import { listVisibleValues } from '../../../../test/createTrackerFixture';
+} from '../../../../test/fixtures/createHealthFixture';
+import { listVisibleValues } from '../../../../test/fixtures/createTrackerFixture';
 import { pressButton, selectOption } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
 

@@ -8,13 +8,13 @@ import {
   TODAY,
 } from '../../../../test/builders';
 import { createTestPlatform } from '../../../../test/createTestPlatform';
-import { createTrackerFixture } from '../../../../test/createTrackerFixture';
+import { createTrackerFixture } from '../../../../test/fixtures/createTrackerFixture';
 import {
   fillField,
   pressButton,
   selectOption,
 } from '../../../../test/interactions';
-import { renderMetric } from '../../../../test/renderMetric';
+import { renderMetric } from '../../../../test/fixtures/renderMetric';
 import * as rowContentModule from '../ValueRowContent';
 
 // The list of values mounts further rows on a timer, which would run outside `act`.

@@ -4,10 +4,10 @@ import {
   createReminderFixture,
   createReminderPlatform,
   listDueTimes,
-} from '../../../../test/createReminderFixture';
+} from '../../../../test/fixtures/createReminderFixture';
 import { pressButton, toggleSwitch } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
-import { renderMetric } from '../../../../test/renderMetric';
+import { renderMetric } from '../../../../test/fixtures/renderMetric';
 
 it('schedules a reminder that is switched on', async () => {
   const platform = createReminderPlatform([

@@ -7,7 +7,7 @@ import {
   DASHBOARD_ID,
   METRIC_ID,
 } from '../../../../test/builders';
-import { listVisibleValues } from '../../../../test/createTrackerFixture';
+import { listVisibleValues } from '../../../../test/fixtures/createTrackerFixture';
 import {
   fillField,
   pressButton,

@@ -6,9 +6,9 @@ import {
   buildMetric,
   METRIC_ID,
 } from '../../../../test/builders';
-import { buildLinkedMetric } from '../../../../test/connectionBuilders';
-import { createConnectionsFixture } from '../../../../test/createConnectionsFixture';
-import { listVisibleValues } from '../../../../test/createTrackerFixture';
+import { buildLinkedMetric } from '../../../../test/fixtures/connectionBuilders';
+import { createConnectionsFixture } from '../../../../test/fixtures/createConnectionsFixture';
+import { listVisibleValues } from '../../../../test/fixtures/createTrackerFixture';
 import {
   fillField,
   pressButton,

@@ -7,7 +7,7 @@ import {
 import { createTestFormatter } from '../../../../test/createTestFormatter';
 import { pickDateTime } from '../../../../test/fakeViews';
 import { fillField, pressButton } from '../../../../test/interactions';
-import { renderMetric } from '../../../../test/renderMetric';
+import { renderMetric } from '../../../../test/fixtures/renderMetric';
 import { describePace } from '../describePace';
 
 // The list of values mounts further rows on a timer, which would run outside `act`.

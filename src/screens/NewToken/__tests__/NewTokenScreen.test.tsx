@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { FakeHttpError } from '../../../../dev/fakes/server/FakeHttpError';
-import { createTokenFixture } from '../../../../test/createTokenFixture';
+import { createTokenFixture } from '../../../../test/fixtures/createTokenFixture';
 import {
   fillField,
   pressButton,

@@ -4,7 +4,7 @@ import {
   createServerPlatform,
   signInWithCode,
 } from '../../../../test/createSubscriberPlatform';
-import { createSignedOutFixture } from '../../../../test/createSyncFixture';
+import { createSignedOutFixture } from '../../../../test/fixtures/createSyncFixture';
 import { fillField, pressButton } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
 

@@ -3,14 +3,14 @@ import { buildReminder } from '../../../../test/builders';
 import {
   createReminderPlatform,
   listDueTimes,
-} from '../../../../test/createReminderFixture';
+} from '../../../../test/fixtures/createReminderFixture';
 import { pickDateTime } from '../../../../test/fakeViews';
 import {
   pressButton,
   selectOption,
   toggleSwitch,
 } from '../../../../test/interactions';
-import { renderMetric } from '../../../../test/renderMetric';
+import { renderMetric } from '../../../../test/fixtures/renderMetric';
 
 // The clock is at Saturday, January 9, 09:41.
 async function openNewReminder(options?) {

@@ -6,7 +6,7 @@ import {
   buildMetric,
   buildReminder,
 } from '../../../../test/builders';
-import { buildBackupText } from '../../../../test/createBackupFixture';
+import { buildBackupText } from '../../../../test/fixtures/createBackupFixture';
 import { createSubscriberPlatform } from '../../../../test/createSubscriberPlatform';
 import { pressButton } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';

@@ -4,7 +4,7 @@ import {
   createServerPlatform,
   createSubscriberPlatform,
 } from '../../../../test/createSubscriberPlatform';
-import { createSyncFixture } from '../../../../test/createSyncFixture';
+import { createSyncFixture } from '../../../../test/fixtures/createSyncFixture';
 import { fillField, pressButton } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
 
