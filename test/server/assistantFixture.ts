@@ -24,15 +24,13 @@ export async function createAssistantFixture(
 ) {
   server.clock.setTime(now);
   const user = await server.createSubscriber({ timeZone });
-  await server.database
-    .transaction()
-    .execute(transaction =>
-      writeRows(transaction, user.accountId, {
-        dashboards: [buildDashboard()],
-        metrics: [buildMetric()],
-        ...rows,
-      }),
-    );
+  await server.database.transaction().execute(transaction =>
+    writeRows(transaction, user.accountId, {
+      dashboards: [buildDashboard()],
+      metrics: [buildMetric()],
+      ...rows,
+    }),
+  );
   const { body } = await user.post('/tokens', { name, scopes, expiresAt });
   const { id: tokenId, token, mcpUrl } = body;
   return {

@@ -1,18 +1,5 @@
 import { NO_SUBSCRIPTION, type Subscription } from '@rangeline/core';
-import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../database/database';
-import type { Tables } from '../database/tables';
-
-/** A subquery of the accounts that have an active subscription at `now`. */
-function selectSubscriberIds(
-  database: Database,
-  now: Date,
-): SelectQueryBuilder<Tables, 'purchases', { accountId: string }> {
-  return database
-    .selectFrom('purchases')
-    .select('purchases.accountId')
-    .where('activeUntil', '>', now.toISOString());
-}
 
 /** Describes the purchase that gives the account the longest access. */
 export async function getSubscription(
