@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Sparkline } from '../../components/charts/Sparkline';
-import { buildSparklineShape } from '../../components/charts/sparklineShape';
 import type { Reading } from '../../components/metric/describeReading';
 import { StatusDot } from '../../components/metric/StatusDot';
 import { ValueText } from '../../components/metric/ValueText';
 import { Card, Text } from '../../components/ui';
 import type { SourceNotice } from '../../sources';
 import type { TrackedMetric } from '../../store/tracker';
-import { resolvePaletteColor, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { ADD_BUTTON_DIAMETER } from './AddValueButton';
 import { TILE_PADDING } from './gridLayout';
+import { TileChart } from './TileChart';
 import { TileFooter } from './TileFooter';
 
 const DIGIT_WIDTH = 15;
@@ -28,14 +27,14 @@ interface TileCardProps {
 }
 
 export function TileCard({
-  trackedMetric: { metric, dashboard, dailyValues },
+  trackedMetric,
   reading,
   notice,
   width,
   height,
   hasAddButton,
 }: TileCardProps): ReactElement {
-  const { name, unit, aggregation } = metric;
+  const { name, unit } = trackedMetric.metric;
   const buttonWidth = hasAddButton ? ADD_BUTTON_DIAMETER : 0;
   const unitWidth =
     unit.length > MAX_INLINE_UNIT_LENGTH
@@ -65,11 +64,8 @@ export function TileCard({
           />
         </View>
       </View>
-      <Sparkline
-        shape={buildSparklineShape(dailyValues, aggregation)}
-        color={resolvePaletteColor(dashboard.color)}
-      />
-      <TileFooter reading={reading} notice={notice} />
+      <TileChart trackedMetric={trackedMetric} notice={notice} />
+      <TileFooter reading={reading} />
     </Card>
   );
 }

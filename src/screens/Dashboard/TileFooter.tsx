@@ -2,22 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChangeBadge } from '../../components/metric/ChangeBadge';
 import type { Reading } from '../../components/metric/describeReading';
-import { Badge, Text } from '../../components/ui';
-import type { SourceNotice } from '../../sources';
+import { Text } from '../../components/ui';
 import { spacing } from '../../theme';
 
 interface TileFooterProps {
   reading: Reading;
-  notice: SourceNotice | null;
 }
 
 function TileChange({
   reading: { change },
-  notice,
 }: TileFooterProps): ReactElement | null {
-  if (notice) {
-    return <Badge tone={notice.tone} icon={notice.icon} label={notice.label} />;
-  }
   if (change?.direction) {
     return <ChangeBadge change={change} />;
   }
@@ -25,10 +19,10 @@ function TileChange({
   return change && <Text variant="caption">{change.text}</Text>;
 }
 
-export function TileFooter({ reading, notice }: TileFooterProps): ReactElement {
+export function TileFooter({ reading }: TileFooterProps): ReactElement {
   return (
     <View style={styles.footer}>
-      <TileChange reading={reading} notice={notice} />
+      <TileChange reading={reading} />
       <Text
         variant="caption"
         color="textMuted"
