@@ -28,7 +28,9 @@ body {
   background: var(--background);
   color: var(--text);
   font:
-    16px/1.4 system-ui,
+    16px/1.4 -apple-system,
+    Roboto,
+    Arial,
     sans-serif;
 }
 

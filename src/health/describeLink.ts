@@ -31,7 +31,7 @@ const NOTICE_STYLES: Record<
   NoticeState,
   Pick<LinkNotice, 'tone' | 'icon' | 'repair'>
 > = {
-  importing: { tone: 'textMuted', icon: 'arrows-rotate', repair: null },
+  importing: { tone: 'textMuted', icon: 'cloud-arrow-down', repair: null },
   scheduled: { tone: 'textMuted', icon: 'clock', repair: null },
   noData: { tone: 'textMuted', icon: 'circle-info', repair: 'openSettings' },
   otherDevice: {

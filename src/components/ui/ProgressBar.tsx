@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStylesHook, radii, useTheme, type ColorName } from '../../theme';
 
+const TRACK_HEIGHT = 8;
+
 interface ProgressBarProps {
   /** The spoken label. */
   label: string;
@@ -51,11 +53,12 @@ export function ProgressBar({
 
 const useStyles = createStylesHook(({ colors }) => ({
   track: {
-    height: 8,
+    height: TRACK_HEIGHT,
     borderRadius: radii.capsule,
     backgroundColor: colors.border,
   },
-  fill: { height: '100%', borderRadius: radii.capsule },
+  // `minWidth` keeps the fill visible and round at 0%.
+  fill: { height: '100%', minWidth: TRACK_HEIGHT, borderRadius: radii.capsule },
   marker: {
     position: 'absolute',
     top: -4,

@@ -55,6 +55,6 @@ export function StatusCard({ provider }: { provider: Provider }): ReactElement {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '48%' },
+  button: { flexGrow: 1, minWidth: '48%', paddingHorizontal: spacing.sm },
   wideButton: { width: '100%' },
 });
