@@ -23,9 +23,12 @@ export function TargetCard({
 }): ReactElement {
   const { t } = useTranslation();
   const directionLabel = t('metricEditor.direction.label');
+  const placeholder = t('metricEditor.noLimit');
   // Long limits get a line each, so that no digit is hidden.
   const minFieldWidth = Math.max(
-    ...BOUNDS.map(name => estimateNumberFieldWidth(values[name], values.unit)),
+    ...BOUNDS.map(name =>
+      estimateNumberFieldWidth(values[name] || placeholder, values.unit),
+    ),
   );
 
   // The error of a reversed range is on `rangeMin`, but either bound can fix it.
@@ -44,7 +47,7 @@ export function TargetCard({
             control={form.control}
             name={name}
             label={t(`metricEditor.${name}`)}
-            placeholder={t('metricEditor.noLimit')}
+            placeholder={placeholder}
             unit={values.unit}
           />
         ))}
