@@ -59,7 +59,7 @@ export const health: Translations['health'] = {
     imported: { label: 'Aktiv' },
     importing: {
       label: 'Import läuft',
-      message: 'Dein Verlauf wird aus {{store}} importiert',
+      message: 'Verlauf aus {{store}} wird importiert',
     },
     scheduled: {
       label: 'Startet bald',

@@ -61,7 +61,7 @@ export const metricEditor: Translations['metricEditor'] = {
       },
       external: {
         title: 'Dienst verbinden',
-        hint: 'Seine Werte kommen dann von selbst',
+        hint: 'Nie mehr Werte eintippen',
       },
     },
   },

@@ -13,7 +13,7 @@ export const sources: Translations['sources'] = {
     action: 'Erfassen',
     title: '{{name}} erfassen',
     newMetric: 'Neue Kennzahl',
-    newMetricHint: 'Fertig eingerichtet, mit bis zu einem Jahr Verlauf',
+    newMetricHint: 'Vorbereitet, mit bis zu einem Jahr Verlauf',
     existingMetrics: 'Oder in eine vorhandene Kennzahl importieren',
     showAll: 'Aus allen Kennzahlen wählen',
     unavailable: 'Diese Quelle ist nicht mehr verfügbar.',

@@ -25,7 +25,7 @@ export const widgets: Translations['widgets'] = {
     title: 'So fügst du Widgets hinzu',
     open: {
       title: 'Widget-Galerie öffnen',
-      ios: 'Halte den Home-Bildschirm gedrückt und tippe auf „Bearbeiten“, dann auf „Widget hinzufügen“. Du brauchst iOS 17 oder neuer.',
+      ios: 'Halte den Home-Bildschirm gedrückt und tippe auf „Bearbeiten“, dann auf „Widget hinzufügen“. Du brauchst iOS\u00A017 oder neuer.',
       android:
         'Halte eine freie Stelle auf dem Startbildschirm gedrückt und tippe auf „Widgets“.',
     },

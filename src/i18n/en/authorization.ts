@@ -17,7 +17,7 @@ export const authorization = {
     denied: {
       title: 'Access not allowed',
       message:
-        'Nothing was shared. To import your values, allow access on the page of {{name}}.',
+        'Nothing was shared. To import your values, allow access when {{name}} asks.',
     },
     offline: {
       title: 'You are offline',

@@ -164,7 +164,7 @@ export const connections = {
   disconnect: {
     title: 'Disconnect {{name}}?',
     message:
-      'Rangeline gives up its access and no new values arrive. The values you already have stay.',
+      'Rangeline gives up its access, so no new values arrive. You keep all your values.',
     done: '{{name}} is disconnected.',
   },
   syncDeferred: '{{name}} asked us to wait before the next sync.',

@@ -56,7 +56,7 @@ export const health = {
     imported: { label: 'Active' },
     importing: {
       label: 'Importing',
-      message: 'Importing your history from {{store}}',
+      message: 'Importing history from {{store}}',
     },
     scheduled: {
       label: 'Starts soon',

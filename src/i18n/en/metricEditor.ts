@@ -55,7 +55,7 @@ export const metricEditor = {
       },
       external: {
         title: 'Connect a service',
-        hint: 'Its values then arrive by themselves',
+        hint: 'No more typing values',
       },
     },
   },

@@ -23,7 +23,7 @@ export const widgets = {
     title: 'How to add a widget',
     open: {
       title: 'Open the widget gallery',
-      ios: 'Touch and hold your Home Screen, then tap Edit and Add Widget. You need iOS 17 or later.',
+      ios: 'Touch and hold your Home Screen, then tap Edit and Add Widget. You need iOS\u00A017 or later.',
       android:
         'Touch and hold an empty spot on your home screen, then tap Widgets.',
     },
