@@ -44,3 +44,16 @@ test('delete all leaves nothing to download at the next sign-in', async ({
 
   await expect(device.getButton('Create your first dashboard')).toBeVisible();
 });
+
+test('a toast without an action is not a touch target', async ({
+  openDevice,
+}) => {
+  const device = await openDevice({ path: 'delete-all' });
+  await device.fillField('Type DELETE to confirm', 'DELETE');
+  await device.pressButton('Delete everything');
+
+  await expect(device.getText('All your data was deleted')).toHaveCSS(
+    'pointer-events',
+    'none',
+  );
+});

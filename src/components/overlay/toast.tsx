@@ -3,6 +3,7 @@ import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { usePaneWidths } from '../../navigation/usePaneWidths';
 import { createStylesHook, radii, sizes, spacing } from '../../theme';
 import { Button, Icon, Text } from '../ui';
 
@@ -44,6 +45,9 @@ function ToastMessage({
   action,
 }: ToastContent): ReactElement {
   const styles = useStyles();
+  const { sidebarWidth, detailWidth } = usePaneWidths();
+  // The host centers the toast in the window; `left` centers it in the detail pane.
+  const frame = { left: sidebarWidth / 2, width: detailWidth - 2 * spacing.lg };
 
   function runAction(): void {
     hideToast();
@@ -51,7 +55,7 @@ function ToastMessage({
   }
 
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, frame, !action && styles.nonInteractive]}>
       <Icon name={TONE_ICONS[tone]} color={tone} />
       <Text variant="label" role="alert" style={styles.message}>
         {message}
@@ -88,20 +92,22 @@ export function ToastHost(): ReactElement {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, scheme }) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    width: '92%',
     maxWidth: 440,
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg,
-    backgroundColor: colors.surface,
+    // A shadow is invisible in the dark scheme, so a lighter fill marks the elevation.
+    backgroundColor: scheme === 'dark' ? colors.border : colors.surface,
     borderColor: colors.border,
     borderRadius: radii.card,
     borderWidth: 1,
     boxShadow: `0 6px 28px -6px ${colors.scrim}`,
   },
+  // Touches reach the controls that the toast covers.
+  nonInteractive: { pointerEvents: 'none' },
   message: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
 }));
