@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import type { ColorName } from '../../theme';
+import { View } from 'react-native';
+import { createStylesHook, type ColorName } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
+
+const INDICATOR_SIZE = 20;
 
 interface OptionRowProps {
   title: string;
@@ -19,6 +22,7 @@ export function OptionRow({
   onSelect,
   ...rowProps
 }: OptionRowProps): ReactElement {
+  const styles = useStyles();
   return (
     <Touchable
       role="radio"
@@ -28,9 +32,23 @@ export function OptionRow({
       <ListRow
         {...rowProps}
         accessory={
-          isSelected && <Icon name="circle-check" size={20} color="accent" />
+          isSelected ? (
+            <Icon name="circle-check" size={INDICATOR_SIZE} color="accent" />
+          ) : (
+            <View style={styles.uncheckedIndicator} />
+          )
         }
       />
     </Touchable>
   );
 }
+
+const useStyles = createStylesHook(({ colors }) => ({
+  uncheckedIndicator: {
+    width: INDICATOR_SIZE,
+    height: INDICATOR_SIZE,
+    borderColor: colors.neutral,
+    borderRadius: INDICATOR_SIZE / 2,
+    borderWidth: 1.5,
+  },
+}));
