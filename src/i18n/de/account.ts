@@ -5,7 +5,7 @@ export const account: Translations['account'] = {
   signIn: 'Anmelden',
   signedOutTitle: 'Nicht angemeldet',
   plan: {
-    free: 'Kostenlos · deine Daten bleiben auf diesem Gerät',
+    free: 'Kostenlos · alles bleibt auf dem Gerät',
     renews: 'Rangeline Plus · verlängert sich am {{date}}',
     ends: 'Rangeline Plus · endet am {{date}}',
     expired: 'Rangeline Plus ist abgelaufen',

@@ -31,7 +31,7 @@ export const paywall: Translations['paywall'] = {
       'Dein Kauf wartet auf Freigabe. Rangeline Plus startet, sobald der Store ihn bestätigt.',
     cancelled: 'Kauf abgebrochen. Dir wurde nichts berechnet.',
     purchaseFailed:
-      'Der Kauf hat nicht geklappt. Prüfe deine Verbindung und Zahlungsmethode und versuche es erneut.',
+      'Der Kauf hat nicht geklappt. Prüfe deine Verbindung und Zahlungsmethode.',
     nothingToRestore:
       'Dieses Store-Konto hat kein aktives Abo. Wenn du woanders abonniert hast, melde dich mit derselben E-Mail-Adresse an.',
     restoreFailed:

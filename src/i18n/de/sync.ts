@@ -13,7 +13,7 @@ export const sync: Translations['sync'] = {
     rejected: '{{number}} abgelehnt',
     retrying: 'Neuer Versuch',
     syncing: 'Läuft',
-    synced: '{{timeAgo}}',
+    synced: 'Zuletzt {{timeAgo}}',
   },
   state: {
     off: 'Sync ist aus',

@@ -26,10 +26,10 @@ export const paywall = {
     storeUnavailable:
       'The store is not answering. Check your connection and try again.',
     pending:
-      'Your purchase is waiting for approval. Rangeline Plus starts as soon as the store confirms it.',
+      'Your purchase is waiting for approval. Rangeline Plus starts once it is approved.',
     cancelled: 'Purchase cancelled. You were not charged.',
     purchaseFailed:
-      'The purchase did not go through. Check your connection and payment method, then try again.',
+      'The purchase did not go through. Check your connection and payment method.',
     nothingToRestore:
       'This store account has no active subscription. If you subscribed elsewhere, sign in with that email.',
     restoreFailed:

@@ -8,7 +8,7 @@ export const sync = {
     confirming: 'Starting',
     offline: 'Offline',
     pending: 'Pending {{number}}',
-    rejected: 'Not synced {{number}}',
+    rejected: '{{number}} not synced',
     retrying: 'Retrying',
     syncing: 'Syncing',
     synced: 'Synced {{timeAgo}}',

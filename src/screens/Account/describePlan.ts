@@ -15,5 +15,8 @@ export function describePlan(
     return t('paywall.title');
   }
   const date = formatNearDate(convertToLocal(expiresAt).date, 'long');
-  return t(willRenew ? 'account.plan.renews' : 'account.plan.ends', { date });
+  return t(willRenew ? 'account.plan.renews' : 'account.plan.ends', {
+    // No-break spaces keep the day on the same line as its month.
+    date: date.replaceAll(' ', '\u00A0'),
+  });
 }

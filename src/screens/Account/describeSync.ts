@@ -104,7 +104,7 @@ export function describeSync(
   const countBadges = listCountBadges(status, formatter);
   return {
     state,
-    icon,
+    icon: isPartlySynced ? 'triangle-exclamation' : icon,
     tone: isPartlySynced ? 'warning' : tone,
     title: t(`sync.state.${isPartlySynced ? 'partlySynced' : state}`),
     lastSyncText: timeAgo ? t('sync.lastSync', { timeAgo }) : undefined,

@@ -51,7 +51,7 @@ it.each([
   },
   {
     status: { pendingCount: 1200, rejectedCount: 2 },
-    expectedLabels: ['Pending 1,200', 'Not synced 2'],
+    expectedLabels: ['Pending 1,200', '2 not synced'],
   },
   { state: { account: null }, expectedLabels: ['Signed out'] },
   {
@@ -81,8 +81,11 @@ it('shows the progress of a long sync', () => {
 });
 
 it.each([
-  [SUBSCRIPTION, 'Rangeline Plus · renews February 2'],
-  [{ ...SUBSCRIPTION, willRenew: false }, 'Rangeline Plus · ends February 2'],
+  [SUBSCRIPTION, 'Rangeline Plus · renews February\u00A02'],
+  [
+    { ...SUBSCRIPTION, willRenew: false },
+    'Rangeline Plus · ends February\u00A02',
+  ],
   [{ ...SUBSCRIPTION, active: false }, 'Rangeline Plus has expired'],
   [NO_SUBSCRIPTION, 'Free · your data stays on this device'],
 ])('describes the subscription %j as "%s"', (subscription, expectedText) => {
