@@ -111,6 +111,19 @@ test('a sideways drag to the end of the chart selects today', async ({
   await expect(device.getText('74.0 kg · Today')).toBeVisible();
 });
 
+test('a bar chart contains no focusable element', async ({ openDevice }) => {
+  const metrics = [buildMetric({ aggregation: 'sum' })];
+  const device = await openDevice({
+    ...WEIGHT,
+    rows: { ...WEIGHT.rows, metrics },
+  });
+
+  await device.selectOption('All time');
+  await device.page.keyboard.press('Tab');
+
+  await expect(device.getButton('Add milestone')).toBeFocused();
+});
+
 test('scrolling reaches the oldest of 70 values', async ({ openDevice }) => {
   const entries = buildDailyEntries(Array(70).fill(72));
   const device = await openDevice({

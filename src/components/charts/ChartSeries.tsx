@@ -50,7 +50,7 @@ function LineSeries({
   const lastIndex = points.length - 1;
   const lineWidth = (points[lastIndex].x - points[0].x) * width;
   return (
-    <View style={[styles.series, { width: width + OVERFLOW }]}>
+    <View aria-hidden style={[styles.series, { width: width + OVERFLOW }]}>
       <LineChart
         {...SERIES_OPTIONS}
         // Unlike its bars, the library draws a line one point above its scale.
@@ -95,7 +95,7 @@ function BarSeries({
   const baselineY = getValuePosition(valueAxis, 0);
   const left = points[0].x * width - barWidth / 2;
   return (
-    <View style={[styles.series, { left, width: width - left }]}>
+    <View aria-hidden style={[styles.series, { left, width: width - left }]}>
       <BarChart
         {...SERIES_OPTIONS}
         data={points.map((point, index) => ({
@@ -114,6 +114,8 @@ function BarSeries({
         barBorderTopRightRadius={barRadius}
         frontColor={applyOpacity(colors[color], EARLIER_BAR_OPACITY)}
         disablePress
+        // Without `pointerConfig`, the library wraps the bars in a focusable `Pressable`.
+        pointerConfig={{}}
       />
     </View>
   );
