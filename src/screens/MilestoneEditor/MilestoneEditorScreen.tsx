@@ -1,9 +1,12 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenHeader, ScrollScreen } from '../../components/layout';
 import { MetricRemovedScreen } from '../../components/metric/MetricRemoved';
-import { StateMessage } from '../../components/ui';
+import { Button, StateMessage } from '../../components/ui';
 import { useTrackedMetric } from '../../store/hooks';
 import { MilestoneEditor } from './MilestoneEditor';
 
@@ -15,6 +18,7 @@ export function MilestoneEditorScreen({
 }>): ReactElement {
   const { metricId, milestoneId } = route.params;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const trackedMetric = useTrackedMetric(metricId);
   if (!trackedMetric) {
     return <MetricRemovedScreen />;
@@ -31,7 +35,9 @@ export function MilestoneEditorScreen({
           color="neutral"
           title={t('milestone.editor.removedTitle')}
           message={t('milestone.editor.removedMessage')}
-        />
+        >
+          <Button label={t('common.close')} onPress={navigation.goBack} />
+        </StateMessage>
       </ScrollScreen>
     );
   }
