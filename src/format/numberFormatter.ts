@@ -114,6 +114,9 @@ export function createNumberFormatter(
       if (rangeMin === null) {
         return t('reading.range.atMost', { max });
       }
+      if (rangeMin === rangeMax) {
+        return max;
+      }
       const key = rangeMin < 0 ? 'betweenSigned' : 'between';
       return t(`reading.range.${key}`, {
         min: formatExactNumber(rangeMin),

@@ -54,6 +54,7 @@ it.each([
 it.each([
   [70, 75.5, '70–75.5 kg'],
   [-5, 5, '\u22125 to 5 kg'],
+  [70, 70, '70 kg'],
   [0, null, '0 kg or more'],
   [null, 75, '75 kg or less'],
   [null, null, null],
