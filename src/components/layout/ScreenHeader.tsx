@@ -30,7 +30,8 @@ export function ScreenHeader({
             variant="heading"
             role="heading"
             align="center"
-            numberOfLines={2}
+            // A single word is truncated, because wrapping would split it at any letter.
+            numberOfLines={/[ -]/.test(title) ? 2 : 1}
             maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           >
             {title}

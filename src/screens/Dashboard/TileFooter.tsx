@@ -20,13 +20,16 @@ function TileChange({
 }
 
 export function TileFooter({ reading }: TileFooterProps): ReactElement {
+  // In one line, `+50 since Jan 2` and `Jan 7` would read as one phrase.
+  const isStacked = reading.change?.direction === null;
+  const dayStyle = isStacked ? styles.stackedDay : styles.day;
   return (
     <View style={styles.footer}>
       <TileChange reading={reading} />
       <Text
         variant="caption"
         color="textMuted"
-        style={reading.summary.current && styles.day}
+        style={reading.summary.current && dayStyle}
       >
         {reading.dayText}
       </Text>
@@ -44,4 +47,5 @@ const styles = StyleSheet.create({
     minHeight: spacing.xxl,
   },
   day: { marginLeft: 'auto' },
+  stackedDay: { width: '100%' },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChangeBadge } from '../../components/metric/ChangeBadge';
 import { RangeBadge } from '../../components/metric/RangeBadge';
@@ -16,6 +16,7 @@ export function CurrentValue({
 }): ReactElement {
   const formatter = useFormatter();
   const isLargeText = useIsLargeText();
+  const [areBadgesWrapped, setAreBadgesWrapped] = useState(isLargeText);
   const { summary, valueText, dayText, rangeStatus, change } =
     describeCurrentValue(trackedMetric, formatter);
   return (
@@ -32,7 +33,16 @@ export function CurrentValue({
             {dayText}
           </Text>
         </View>
-        <View style={[styles.badges, isLargeText && styles.fullWidth]}>
+        <View
+          style={[
+            styles.badges,
+            isLargeText && styles.fullWidth,
+            areBadgesWrapped && styles.leftAligned,
+          ]}
+          onLayout={({ nativeEvent }) =>
+            setAreBadgesWrapped(nativeEvent.layout.x === 0)
+          }
+        >
           <RangeBadge status={rangeStatus} />
           {change && <ChangeBadge change={change} />}
         </View>
@@ -65,5 +75,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: 6,
   },
-  fullWidth: { flexBasis: '100%', justifyContent: 'flex-start' },
+  fullWidth: { flexBasis: '100%' },
+  leftAligned: { justifyContent: 'flex-start' },
 });
