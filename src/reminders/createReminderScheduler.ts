@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Unsubscribe } from '../platform/Unsubscribe';
 import type { DeviceServices } from '../services/createDeviceServices';
+import { createSerialRunner } from '../services/createSerialRunner';
 import type { TrackerState } from '../store/tracker';
 import type { Reminders } from './createReminders';
 import {
@@ -35,14 +36,12 @@ export function createReminderScheduler(
     problem: null,
     overLimitIds: [],
   }));
+  const reconcileSchedule = createSerialRunner(runReconciliation).requestRun;
   let stopController = new AbortController();
-  let latestRun = Promise.resolve();
-  let isRunQueued = false;
   let isRequestingPermission = false;
 
   async function runReconciliation(): Promise<void> {
     const { signal } = stopController;
-    isRunQueued = false;
     if (signal.aborted) {
       return;
     }
@@ -56,15 +55,6 @@ export function createReminderScheduler(
     } catch {
       store.setState({ problem: 'schedulingFailed' });
     }
-  }
-
-  // Runs never overlap, and all calls during one run share the next.
-  function reconcileSchedule(): Promise<void> {
-    if (!isRunQueued) {
-      isRunQueued = true;
-      latestRun = latestRun.then(runReconciliation);
-    }
-    return latestRun;
   }
 
   async function requestPermission(): Promise<void> {
@@ -83,7 +73,7 @@ export function createReminderScheduler(
     return JSON.stringify([timeZone, listActiveReminders(device, reminders)]);
   }
 
-  function start(): Unsubscribe {
+  function startScheduling(): Unsubscribe {
     stopController = new AbortController();
     let previousInputs = serializeInputs();
 
@@ -111,5 +101,10 @@ export function createReminderScheduler(
     return () => stopFunctions.forEach(stopListener => stopListener());
   }
 
-  return { store, reconcileSchedule, requestPermission, start };
+  return {
+    store,
+    reconcileSchedule,
+    requestPermission,
+    start: startScheduling,
+  };
 }

@@ -5,6 +5,7 @@ import type { Session } from '../account/createSession';
 import type { ApiClient } from '../api/ApiClient';
 import type { Unsubscribe } from '../platform/Unsubscribe';
 import type { DeviceServices } from '../services/createDeviceServices';
+import { createSerialRunner } from '../services/createSerialRunner';
 import { createCheckpointStorage } from './checkpoint';
 import { runSyncCycle } from './runSyncCycle';
 import { startSyncSchedule } from './startSyncSchedule';
@@ -38,9 +39,8 @@ export function createSyncEngine(
     lastSyncAt: checkpoints.getCheckpoint().lastSyncAt,
     progress: null,
   }));
+  const cycleRunner = createSerialRunner(attemptCycle);
   let abortController = new AbortController();
-  let latestCycle = Promise.resolve<SyncOutcome>('off');
-  let isCycleWaiting = false;
   let isRetryRequested = false;
   let pauseCount = 0;
   let isStopped = false;
@@ -81,7 +81,6 @@ export function createSyncEngine(
   }
 
   async function attemptCycle(): Promise<SyncOutcome> {
-    isCycleWaiting = false;
     const blockedOutcome = getBlockedOutcome();
     if (blockedOutcome) {
       return blockedOutcome;
@@ -97,15 +96,6 @@ export function createSyncEngine(
       outcome === 'failed' ? store.getState().failureCount + 1 : 0;
     publishStatus({ isSyncing: false, progress: null, failureCount });
     return outcome;
-  }
-
-  /** Cycles never overlap: all requests during one cycle share the next one. */
-  function requestCycle(): Promise<SyncOutcome> {
-    if (!isCycleWaiting) {
-      isCycleWaiting = true;
-      latestCycle = latestCycle.then(attemptCycle);
-    }
-    return latestCycle;
   }
 
   function closeQueueIfSignedOut(): void {
@@ -127,15 +117,15 @@ export function createSyncEngine(
     store,
     syncNow() {
       isRetryRequested = true;
-      return requestCycle();
+      return cycleRunner.requestRun();
     },
     async pauseSync() {
       pauseCount += 1;
       abortController.abort();
-      await latestCycle;
+      await cycleRunner.waitForRuns();
       return () => {
         pauseCount -= 1;
-        requestCycle();
+        cycleRunner.requestRun();
       };
     },
     prepareFirstSync() {
@@ -152,7 +142,7 @@ export function createSyncEngine(
         device,
         session,
         statusStore: store,
-        requestCycle,
+        requestCycle: cycleRunner.requestRun,
       });
       return () => {
         isStopped = true;
