@@ -16,13 +16,13 @@ import {
 
 function buildPageRequest(
   { stream }: MetricLink,
-  window: ImportWindow,
+  dateWindow: ImportWindow,
   pageToken: string | null,
 ): SamplePageRequest {
   return {
     streamKey: stream.key,
-    startTime: new Date(window.startDate),
-    endTime: new Date(window.endDate),
+    startTime: new Date(dateWindow.startDate),
+    endTime: new Date(dateWindow.endDate),
     pageToken,
   };
 }
@@ -59,10 +59,10 @@ export async function importRecentWindows(
 ): Promise<void> {
   const runDate = getRunDate(run);
   const windows = listRecentWindows(link.checkpoint, runDate);
-  for (const window of windows) {
+  for (const dateWindow of windows) {
     const request = buildPageRequest(
       link,
-      window,
+      dateWindow,
       link.checkpoint.recentPageToken,
     );
     for await (const page of fetchPages(dependencies, run, request)) {
@@ -70,8 +70,8 @@ export async function importRecentWindows(
         ? { recentPageToken: page.nextPageToken }
         : {
             recentPageToken: null,
-            isRecentComplete: window === windows.at(-1),
-            syncedDate: getSyncedDate(window, runDate),
+            isRecentComplete: dateWindow === windows.at(-1),
+            syncedDate: getSyncedDate(dateWindow, runDate),
           };
       await commitPage(dependencies, run, { link, page, checkpointUpdate });
     }
@@ -83,16 +83,16 @@ export async function importHistoryWindow(
   run: ImportRun,
   link: MetricLink,
 ): Promise<void> {
-  const window = getHistoryWindow(link.checkpoint);
+  const dateWindow = getHistoryWindow(link.checkpoint);
   const request = buildPageRequest(
     link,
-    window,
+    dateWindow,
     link.checkpoint.historyPageToken,
   );
   for await (const page of fetchPages(dependencies, run, request)) {
     const checkpointUpdate = page.nextPageToken
       ? { historyPageToken: page.nextPageToken }
-      : { historyPageToken: null, oldestDate: window.startDate };
+      : { historyPageToken: null, oldestDate: dateWindow.startDate };
     await commitPage(dependencies, run, { link, page, checkpointUpdate });
   }
 }
