@@ -2,6 +2,7 @@ import {
   convertValue,
   createEntryTime,
   createImportedEntryId,
+  createTombstone,
   mergeImportedEntry,
   roundValue,
   type Entry,
@@ -10,7 +11,6 @@ import {
 import { SAMPLE_UNITS, type HealthType } from '../platform/health/HealthStore';
 import type { DeviceServices } from '../services/createDeviceServices';
 import type { TrackedMetric } from '../store/tracker';
-import { createTombstone } from '../store/tracker/rowVersions';
 import type { HealthValue } from './summarizeSamples';
 
 interface ImportTarget {
@@ -87,7 +87,7 @@ export function deleteSupersededEntries(
     const entryId = createImportedEntryId(metric.id, previousType, date);
     const entry = entries.find(({ id }) => id === entryId);
     if (entry && !entry.isUserEdited) {
-      tombstones.push(createTombstone(entry, platform.clock));
+      tombstones.push(createTombstone(entry, platform.clock.getCurrentTime()));
     }
   }
   if (tombstones.length > 0) {

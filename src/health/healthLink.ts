@@ -1,5 +1,6 @@
 import {
   FIRST_IMPORT_DAYS,
+  getLaterDate,
   getZonedDate,
   idSchema,
   IMPORT_OVERLAP_DAYS,
@@ -49,10 +50,6 @@ function getTimeZoneStartDate(
   return checkpoint.timeZone === timeZone
     ? checkpoint.timeZoneStartDate
     : checkpoint.date;
-}
-
-function getLaterDate(date: LocalDate, otherDate: LocalDate | null): LocalDate {
-  return otherDate !== null && otherDate > date ? otherDate : date;
 }
 
 /** The checkpoint to save after a complete import that starts at `now`. */

@@ -1,11 +1,11 @@
 import {
+  getWeekday,
   getZonedDate,
   resolveInstant,
   shiftDate,
   type LocalDate,
   type Reminder,
 } from '@rangeline/core';
-import { getWeekday } from './weekdays';
 
 export const MAX_DAY_OF_MONTH = 31;
 

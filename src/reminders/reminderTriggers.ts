@@ -1,6 +1,7 @@
 import {
   createEntryTime,
   getLocalDateTime,
+  getWeekday,
   type Reminder,
 } from '@rangeline/core';
 import type {
@@ -13,7 +14,7 @@ import {
   type Occurrence,
   type ZonedTime,
 } from './occurrences';
-import { getWeekday, WEEKDAY_COUNT } from './weekdays';
+import { WEEKDAY_COUNT } from './weekdays';
 
 /** An enabled reminder of a visible metric, with the notification that it shows. */
 export interface ActiveReminder extends Reminder {

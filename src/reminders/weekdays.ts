@@ -1,14 +1,10 @@
-import { shiftDate, type LocalDate } from '@rangeline/core';
+import { shiftDate } from '@rangeline/core';
 import { getWeekStartByLocale } from 'weekstart';
 import type { Formatter } from '../format/createFormatter';
 
 // A weekday is a number from 0 (Sunday) to 6, as in `Date.getDay`.
 export const WEEKDAY_COUNT = 7;
 const REFERENCE_SUNDAY = '2023-01-01';
-
-export function getWeekday(date: LocalDate): number {
-  return new Date(date).getUTCDay();
-}
 
 /** All weekdays, from the one that starts the week in the region of `languageTag`. */
 export function listWeekdays(languageTag: string): number[] {

@@ -1,4 +1,4 @@
-import type { Timestamp } from '../schemas/fields';
+import type { SyncedRow, Timestamp } from '../schemas/fields';
 
 export interface RowVersion {
   updatedAt: Timestamp;
@@ -28,4 +28,12 @@ export function getNextUpdatedAt(
 ): Timestamp {
   const earliestMs = Date.parse(previousUpdatedAt) + 1;
   return new Date(Math.max(now.getTime(), earliestMs)).toISOString();
+}
+
+export function createTombstone<Row extends SyncedRow>(
+  row: Row,
+  now: Date,
+): Row {
+  const updatedAt = getNextUpdatedAt(row.updatedAt, now);
+  return { ...row, updatedAt, deletedAt: updatedAt };
 }

@@ -12,6 +12,7 @@ export * from './numberInput';
 export * from './ordering';
 export * from './range';
 export * from './search';
+export * from './statistics';
 export * from './streak';
 export * from './summary';
 export * from './takeItems';

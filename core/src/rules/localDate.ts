@@ -24,3 +24,15 @@ export function countDaysBetween(
 ): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
+
+export function getLaterDate(
+  date: LocalDate,
+  otherDate: LocalDate | null,
+): LocalDate {
+  return otherDate !== null && otherDate > date ? otherDate : date;
+}
+
+/** From 0 (Sunday) to 6. */
+export function getWeekday(date: LocalDate): number {
+  return new Date(date).getUTCDay();
+}

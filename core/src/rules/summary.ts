@@ -14,6 +14,14 @@ export interface MetricSummary {
   trend: Trend | null;
 }
 
+export function getCurrentRangeStatus(
+  metric: Metric,
+  history: DailyHistory,
+): RangeStatus {
+  const [current] = history;
+  return current ? getRangeStatus(current.value, metric) : 'none';
+}
+
 /** Reads the latest two daily values and the two trend windows from `history`. */
 export function summarizeMetric(
   metric: Metric,
@@ -24,7 +32,7 @@ export function summarizeMetric(
   return {
     current,
     previous,
-    rangeStatus: current ? getRangeStatus(current.value, metric) : 'none',
+    rangeStatus: getCurrentRangeStatus(metric, history),
     trend: calculateTrend(history, metric.higherIsBetter, currentDate),
   };
 }

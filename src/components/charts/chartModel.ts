@@ -1,5 +1,6 @@
 import {
   calculateAverage,
+  calculateStatistics,
   countDaysBetween,
   groupByKey,
   roundValue,
@@ -7,6 +8,7 @@ import {
   type DailyValue,
   type LocalDate,
   type Metric,
+  type PeriodStatistics,
 } from '@rangeline/core';
 import { selectPeriodValues, type ChartPeriod } from './chartPeriod';
 import { createTimeAxis, getTimePosition, type TimeAxis } from './timeAxis';
@@ -30,13 +32,6 @@ export interface ChartPoint extends DailyValue {
   y: number;
 }
 
-/** Of the daily values, also where the points are averages. */
-export interface ChartStatistics {
-  lowest: number;
-  average: number;
-  highest: number;
-}
-
 export interface ChartModel {
   type: ChartType;
   startDate: LocalDate;
@@ -45,8 +40,8 @@ export interface ChartModel {
   valueAxis: ValueAxis;
   /** Oldest first. A bucket without values has no point. */
   points: ChartPoint[];
-  /** Null when the period has no value. */
-  statistics: ChartStatistics | null;
+  /** Of the daily values, also where the points are averages. Null for an empty period. */
+  statistics: PeriodStatistics | null;
 }
 
 function selectGranularity(dayCount: number, type: ChartType): Granularity {
@@ -68,15 +63,6 @@ function averageByBucket(
     date,
     value: roundValue(calculateAverage(bucket.map(({ value }) => value))),
   }));
-}
-
-function calculateStatistics(dailyValues: DailyValue[]): ChartStatistics {
-  const values = dailyValues.map(({ value }) => value);
-  return {
-    lowest: values.reduce((left, right) => Math.min(left, right)),
-    average: roundValue(calculateAverage(values)),
-    highest: values.reduce((left, right) => Math.max(left, right)),
-  };
 }
 
 export function buildChartModel(

@@ -1,4 +1,4 @@
-import { shiftDate, type LocalDate } from '@rangeline/core';
+import { getWeekday, shiftDate, type LocalDate } from '@rangeline/core';
 
 /** The length of time that one point of a chart stands for. */
 export type Granularity = 'day' | 'week' | 'month' | 'year';
@@ -19,7 +19,7 @@ export function getBucketStart(
     case 'day':
       return date;
     case 'week': {
-      const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
+      const daysSinceMonday = (getWeekday(date) + 6) % 7;
       return shiftDate(date, -daysSinceMonday);
     }
     case 'month':

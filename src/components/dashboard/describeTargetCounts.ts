@@ -1,4 +1,4 @@
-import { getRangeStatus, type RangeStatus } from '@rangeline/core';
+import { getCurrentRangeStatus, type RangeStatus } from '@rangeline/core';
 import type { TFunction } from 'i18next';
 import type { TrackedMetric } from '../../store/tracker';
 
@@ -9,11 +9,6 @@ interface CountDescription {
   text: string;
 }
 
-function getCurrentStatus({ metric, dailyValues }: TrackedMetric): RangeStatus {
-  const [current] = dailyValues;
-  return current ? getRangeStatus(current.value, metric) : 'none';
-}
-
 /** `4 on target` and `1 off target` or, when both counts are 0, the number of metrics. */
 export function describeTargetCounts(
   trackedMetrics: TrackedMetric[],
@@ -22,7 +17,9 @@ export function describeTargetCounts(
   if (trackedMetrics.length === 0) {
     return [{ status: 'none', text: t('dashboards.counts.noMetrics') }];
   }
-  const statuses = trackedMetrics.map(getCurrentStatus);
+  const statuses = trackedMetrics.map(({ metric, dailyValues }) =>
+    getCurrentRangeStatus(metric, dailyValues),
+  );
   if (statuses.every(status => status === 'none')) {
     const text = t('dashboards.counts.metrics', { count: statuses.length });
     return [{ status: 'none', text }];

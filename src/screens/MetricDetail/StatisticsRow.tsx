@@ -1,7 +1,6 @@
-import type { Metric } from '@rangeline/core';
+import type { Metric, PeriodStatistics } from '@rangeline/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { ChartStatistics } from '../../components/charts/chartModel';
 import { NO_VALUE_TEXT } from '../../components/metric/describeReading';
 import { ValueText } from '../../components/metric/ValueText';
 import { Text } from '../../components/ui';
@@ -17,7 +16,7 @@ const MIN_DIGIT_COUNT = 6;
 const MAX_LINE_LENGTH = 8;
 
 interface StatisticsRowProps {
-  statistics: ChartStatistics | null;
+  statistics: PeriodStatistics | null;
   metric: Metric;
 }
 

@@ -1,4 +1,5 @@
 import {
+  getWeekday,
   localDateSchema,
   reminderSchema,
   shiftDate,
@@ -13,7 +14,6 @@ import {
   getDayOfMonth,
   type ZonedTime,
 } from '../../reminders/occurrences';
-import { getWeekday } from '../../reminders/weekdays';
 
 const DEFAULT_TIME = '09:00';
 

@@ -1,11 +1,12 @@
 import {
+  createTombstone,
   dashboardSchema,
   getNextSortIndex,
   planReorder,
   type Dashboard,
 } from '@rangeline/core';
 import type { ActionContext } from './actionContext';
-import { createSyncedRow, createTombstone, reviseRow } from './rowVersions';
+import { createSyncedRow, reviseRow } from './rowVersions';
 import { selectDashboardMetrics } from './trackerState';
 
 export type DashboardInput = Pick<Dashboard, 'name' | 'color' | 'symbol'>;
@@ -66,9 +67,14 @@ export function createDashboardActions({
         dashboardId,
       );
       writer.saveRows({
-        dashboards: [createTombstone(dashboards.getRow(dashboardId), clock)],
+        dashboards: [
+          createTombstone(
+            dashboards.getRow(dashboardId),
+            clock.getCurrentTime(),
+          ),
+        ],
         metrics: trackedMetrics.map(({ metric }) =>
-          createTombstone(metric, clock),
+          createTombstone(metric, clock.getCurrentTime()),
         ),
       });
     },

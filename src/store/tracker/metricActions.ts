@@ -1,4 +1,5 @@
 import {
+  createTombstone,
   getNextSortIndex,
   metricSchema,
   planReorder,
@@ -6,7 +7,7 @@ import {
   type SyncedRow,
 } from '@rangeline/core';
 import type { ActionContext } from './actionContext';
-import { createSyncedRow, createTombstone, reviseRow } from './rowVersions';
+import { createSyncedRow, reviseRow } from './rowVersions';
 import { selectDashboardMetrics } from './trackerState';
 
 export type MetricInput = Omit<Metric, keyof SyncedRow | 'sortIndex'>;
@@ -77,7 +78,9 @@ export function createMetricActions({
 
     deleteMetric(metricId) {
       writer.saveRows({
-        metrics: [createTombstone(metrics.getRow(metricId), clock)],
+        metrics: [
+          createTombstone(metrics.getRow(metricId), clock.getCurrentTime()),
+        ],
       });
     },
   };

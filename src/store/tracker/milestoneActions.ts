@@ -1,10 +1,11 @@
 import {
+  createTombstone,
   milestoneSchema,
   type Milestone,
   type MilestoneGoal,
 } from '@rangeline/core';
 import type { ActionContext } from './actionContext';
-import { createSyncedRow, createTombstone, reviseRow } from './rowVersions';
+import { createSyncedRow, reviseRow } from './rowVersions';
 
 export interface MilestoneActions {
   createMilestone(metricId: string, goal: MilestoneGoal): Milestone;
@@ -35,7 +36,12 @@ export function createMilestoneActions({
 
     deleteMilestone(milestoneId) {
       writer.saveRows({
-        milestones: [createTombstone(milestones.getRow(milestoneId), clock)],
+        milestones: [
+          createTombstone(
+            milestones.getRow(milestoneId),
+            clock.getCurrentTime(),
+          ),
+        ],
       });
     },
   };

@@ -18,11 +18,3 @@ export function reviseRow<Row extends SyncedRow>(
   const updatedAt = getNextUpdatedAt(row.updatedAt, clock.getCurrentTime());
   return { ...row, ...changes, updatedAt };
 }
-
-export function createTombstone<Row extends SyncedRow>(
-  row: Row,
-  clock: Clock,
-): Row {
-  const revisedRow = reviseRow(row, {}, clock);
-  return { ...revisedRow, deletedAt: revisedRow.updatedAt };
-}

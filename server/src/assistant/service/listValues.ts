@@ -1,5 +1,5 @@
 import {
-  calculateAverage,
+  calculateStatistics,
   calculateSum,
   countDaysBetween,
   roundValue,
@@ -47,17 +47,18 @@ async function loadNewestValues(
   return dailyValues;
 }
 
-function calculateStatistics(
+function describeStatistics(
   dailyValues: DailyValue[],
 ): ValueList['statistics'] {
   if (dailyValues.length === 0) {
     return null;
   }
   const values = dailyValues.map(dailyValue => dailyValue.value);
+  const { lowest, highest, average } = calculateStatistics(dailyValues);
   return {
-    min: Math.min(...values),
-    max: Math.max(...values),
-    average: roundValue(calculateAverage(values)),
+    min: lowest,
+    max: highest,
+    average,
     sum: roundValue(calculateSum(values)),
   };
 }
@@ -91,7 +92,7 @@ export async function listValues(
     endDate,
     isTruncated: nextEndDate !== null,
     nextEndDate,
-    statistics: calculateStatistics(values),
+    statistics: describeStatistics(values),
     values,
   };
 }

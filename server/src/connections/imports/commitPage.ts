@@ -1,9 +1,4 @@
-import {
-  getNextUpdatedAt,
-  isLive,
-  mergeImportedEntry,
-  type Entry,
-} from '@rangeline/core';
+import { createTombstone, isLive, mergeImportedEntry } from '@rangeline/core';
 import { withAccountLock } from '../../account/accountLock';
 import type { DatabaseTransaction } from '../../database/database';
 import type { ServerDependencies } from '../../dependencies';
@@ -21,11 +16,6 @@ interface PageCommit {
   link: MetricLink;
   page: SamplePage;
   checkpointUpdate: Partial<ImportCheckpoint>;
-}
-
-function createTombstone(entry: Entry, now: Date): Entry {
-  const updatedAt = getNextUpdatedAt(entry.updatedAt, now);
-  return { ...entry, updatedAt, deletedAt: updatedAt };
 }
 
 async function writeEntries(

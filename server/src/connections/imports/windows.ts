@@ -2,6 +2,7 @@ import {
   calculateAverage,
   calculateSum,
   countDaysBetween,
+  getLaterDate,
   IMPORT_OVERLAP_DAYS,
   shiftDate,
   type ImportProgress,
@@ -19,10 +20,6 @@ export interface ImportWindow {
 
 function getEarlierDate(left: LocalDate, right: LocalDate): LocalDate {
   return left < right ? left : right;
-}
-
-function getLaterDate(left: LocalDate, right: LocalDate): LocalDate {
-  return left > right ? left : right;
 }
 
 /** East of Greenwich, the account's `importStartDate` begins on the previous UTC day. */
